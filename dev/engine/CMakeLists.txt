@@ -7,3 +7,7 @@ set(CMAKE_RUNTIME_OUTPUT_DIRECTORY "${CMAKE_BINARY_DIR}")
 
 add_subdirectory(../../modules/audio-engine/cpp core)
 target_compile_options(baretake_core PUBLIC -Wall -Wextra -Wpedantic -Wshadow)
+
+add_library(baretake_ffmpeg_aac STATIC aac/FfmpegAacCodec.cpp aac/FfmpegProcess.cpp)
+target_include_directories(baretake_ffmpeg_aac PUBLIC "${CMAKE_CURRENT_LIST_DIR}")
+target_link_libraries(baretake_ffmpeg_aac PUBLIC baretake_core)
