@@ -11,3 +11,8 @@ target_compile_options(baretake_core PUBLIC -Wall -Wextra -Wpedantic -Wshadow)
 add_library(baretake_ffmpeg_aac STATIC aac/FfmpegAacCodec.cpp aac/FfmpegProcess.cpp)
 target_include_directories(baretake_ffmpeg_aac PUBLIC "${CMAKE_CURRENT_LIST_DIR}")
 target_link_libraries(baretake_ffmpeg_aac PUBLIC baretake_core)
+
+# The host links only once the Engine has an implementation.
+if(EXISTS "${CMAKE_CURRENT_LIST_DIR}/../../modules/audio-engine/cpp/api/Engine.cpp")
+  add_subdirectory(host)
+endif()

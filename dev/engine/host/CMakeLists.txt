@@ -1,0 +1,3 @@
+add_executable(engine-host
+  FaultInjectingStorage.cpp MessageChannel.cpp RemoteInputBackend.cpp SinkCalls.cpp main.cpp)
+target_link_libraries(engine-host PRIVATE baretake_core baretake_ffmpeg_aac)

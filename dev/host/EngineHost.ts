@@ -1,0 +1,128 @@
+import { spawn } from 'node:child_process'
+import { existsSync } from 'node:fs'
+import { resolve } from 'node:path'
+import { EngineError } from '@/services/EngineError'
+import type { Spec as CoreModule } from '../../modules/audio-engine/src/NativeAudioCore'
+import { createEmitter } from '../common/createEmitter'
+import { PendingRequests } from '../common/PendingRequests'
+import { createBackendBridge, type BackendCall } from './createBackendBridge'
+import type { InputBackend } from './InputBackend'
+import { createMessageParser, encodeMessage } from './messageFraming'
+
+export type StorageFaults = {
+  /** Replaces the real free space, and decreases as files grow. */
+  freeBytes?: number | null
+  /** "storageFull" fails the writes that grow a file; "ioFailed" fails every write and sync. */
+  writeError?: 'storageFull' | 'ioFailed' | null
+  /** Blocks every write and sync until it is cleared. */
+  isStalled?: boolean
+}
+
+export type FrameRange = { path: string; fromFrame: number; frameCount: number }
+
+type HostMessage =
+  | BackendCall
+  | { type: 'event' }
+  | { type: 'reply' | 'decodeFailed'; requestId: number }
+
+function spawnHostProcess() {
+  const directory = process.env.BARETAKE_ENGINE_DIRECTORY ?? 'build/engine'
+  const executablePath = resolve(directory, 'engine-host')
+  if (!existsSync(executablePath)) {
+    throw new Error(`${executablePath} is missing: run npm run build:engine`)
+  }
+  return spawn(executablePath, { stdio: ['pipe', 'pipe', 'inherit'] })
+}
+
+/** One engine-host process: the shipped C++ core, capturing from `backend`. */
+export class EngineHost {
+  private readonly child = spawnHostProcess()
+  private readonly requests = new PendingRequests<Buffer>()
+  private readonly events = createEmitter<string>()
+  private readonly handleBackendCall: (call: BackendCall) => void
+
+  /** Resolves with the signal or exit code once the process has exited. */
+  readonly exited: Promise<string>
+
+  /** Stands in for the core's TurboModule in createNativeClient. */
+  readonly core: CoreModule = {
+    executeCommand: async (command, parameters) =>
+      String(await this.sendRequest('executeCommand', { command, parameters })),
+    onEvent: this.events.addListener,
+  }
+
+  constructor(backend: InputBackend) {
+    this.handleBackendCall = createBackendBridge(backend, (header, payload) =>
+      this.sendMessage(header, payload)
+    )
+    this.child.stdout.on(
+      'data',
+      createMessageParser<HostMessage>((message, payload) =>
+        this.handleMessage(message, payload)
+      )
+    )
+    // A write fails only when the process has exited, which the "exit" listener reports.
+    this.child.stdin.on('error', () => {})
+    this.exited = new Promise((resolveExit) => {
+      this.child.on('exit', (exitCode, signal) => {
+        const status = signal ?? `code ${exitCode}`
+        this.requests.close(new Error(`engine-host exited with ${status}`))
+        resolveExit(status)
+      })
+    })
+  }
+
+  /** Replaces all earlier faults. Applies before any later buffer or command. */
+  setStorageFaults({ freeBytes, writeError, isStalled }: StorageFaults): void {
+    this.sendMessage({
+      type: 'setStorageFaults',
+      freeBytes: freeBytes ?? null,
+      isFull: writeError === 'storageFull',
+      isFailing: writeError === 'ioFailed',
+      isStalled: isStalled ?? false,
+    })
+  }
+
+  /** Resolves once the core's sinks have received every buffer and report sent so far. */
+  async flushMessages(): Promise<void> {
+    await this.sendRequest('flushMessages', {})
+  }
+
+  /** Resolves with interleaved float32 samples, fewer than requested at the end of the file. */
+  decodeFrames(range: FrameRange): Promise<Buffer> {
+    return this.sendRequest('decodeFrames', range)
+  }
+
+  /** Sends SIGKILL and waits for the exit. Pending and later requests reject. */
+  async kill(): Promise<void> {
+    this.child.kill('SIGKILL')
+    this.child.stdout.destroy()
+    await this.exited
+  }
+
+  private sendMessage(header: object, payload?: Uint8Array): void {
+    this.child.stdin.write(encodeMessage(header, payload))
+  }
+
+  private sendRequest(type: string, parameters: object): Promise<Buffer> {
+    return this.requests.start((requestId) =>
+      this.sendMessage({ ...parameters, type, requestId })
+    )
+  }
+
+  private handleMessage(message: HostMessage, payload: Buffer): void {
+    switch (message.type) {
+      case 'event':
+        return this.events.emit(String(payload))
+      case 'reply':
+        return this.requests.resolve(message.requestId, payload)
+      case 'decodeFailed':
+        return this.requests.reject(
+          message.requestId,
+          new EngineError('invalidFile', String(payload))
+        )
+      default:
+        return this.handleBackendCall(message)
+    }
+  }
+}
