@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from './theme'
+import { Typography } from './Typography'
+
+type TabHeaderProps = { title: string; leading?: ReactNode; action?: ReactNode }
+
+export function TabHeader({ title, leading, action }: TabHeaderProps) {
+  return (
+    <View style={styles.header}>
+      {leading}
+      <Typography
+        role="heading"
+        variant="pageTitle"
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {title}
+      </Typography>
+      {action}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  title: { flex: 1 },
+})
