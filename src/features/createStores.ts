@@ -1,0 +1,17 @@
+import { createToastStore } from '@/components/toast/createToastStore'
+import { createI18n } from '@/i18n/createI18n'
+import type { Services } from '@/services/Services'
+import { createSettingsStore } from './settings/createSettingsStore'
+
+/** Wires the features together. Nothing runs until startStores. */
+export function createStores(services: Services) {
+  const i18n = createI18n(services.device.getLanguageTags())
+  const toasts = createToastStore()
+  const dependencies = { services, t: i18n.t, toasts }
+
+  const settings = createSettingsStore(dependencies)
+
+  return { services, i18n, toasts, settings }
+}
+
+export type Stores = ReturnType<typeof createStores>

@@ -1,0 +1,35 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { StatusBar } from 'react-native'
+import { useColors, useIsDarkTheme } from '@/components/theme'
+import type { StackRoutes } from '@/navigation/types'
+import { FormatPickerScreen } from './FormatPickerScreen'
+import { HomeTabs } from './HomeTabs'
+
+const Stack = createNativeStackNavigator<StackRoutes>()
+
+export function RootNavigator() {
+  const colors = useColors()
+  const isDark = useIsDarkTheme()
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.canvas },
+  }
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Group
+          screenOptions={{
+            presentation: 'transparentModal',
+            animation: 'fade',
+          }}
+        >
+          <Stack.Screen name="FormatPicker" component={FormatPickerScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,61 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { Icon, type IconName } from '@/components/Icon'
+import { createThemedStyles, radii, spacing } from '@/components/theme'
+import { Typography } from '@/components/Typography'
+import type { TabRoutes } from '@/navigation/types'
+
+const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+  Recordings: 'audio-lines',
+  RecentlyDeleted: 'trash-2',
+  Settings: 'settings',
+}
+
+/** Grows with the text size, which the navigator's own fixed-height bar does not. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes
+        const label = t(`common.tabs.${name}`)
+        const isSelected = index === state.index
+        const color = isSelected ? 'brand' : 'muted'
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+          >
+            <Icon name={TAB_ICONS[name]} size={22} color={color} />
+            <Typography
+              variant="tabLabel"
+              color={color}
+              isCentered
+              maxFontSizeMultiplier={1.4}
+            >
+              {label}
+            </Typography>
+          </Pressable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.canvas },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  pressed: { backgroundColor: colors.wash },
+}))
