@@ -41,6 +41,8 @@ export class EngineHost {
   private readonly events = createEmitter<string>()
   private readonly handleBackendCall: (call: BackendCall) => void
 
+  readonly processId = this.child.pid ?? null
+
   /** Resolves with the signal or exit code once the process has exited. */
   readonly exited: Promise<string>
 
