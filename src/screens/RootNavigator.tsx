@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { StatusBar } from 'react-native'
 import { useColors, useIsDarkTheme } from '@/components/theme'
 import type { StackRoutes } from '@/navigation/types'
+import { AboutScreen } from './AboutScreen'
 import { FormatPickerScreen } from './FormatPickerScreen'
 import { HomeTabs } from './HomeTabs'
 
@@ -21,6 +22,7 @@ export function RootNavigator() {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Group
           screenOptions={{
             presentation: 'transparentModal',
