@@ -2,6 +2,7 @@ import { createToastStore } from '@/components/toast/createToastStore'
 import { createI18n } from '@/i18n/createI18n'
 import type { Services } from '@/services/Services'
 import { createSettingsStore } from './settings/createSettingsStore'
+import { createTakesStore } from './takes/createTakesStore'
 
 /** Wires the features together. Nothing runs until startStores. */
 export function createStores(services: Services) {
@@ -10,8 +11,9 @@ export function createStores(services: Services) {
   const dependencies = { services, t: i18n.t, toasts }
 
   const settings = createSettingsStore(dependencies)
+  const takes = createTakesStore(dependencies, settings)
 
-  return { services, i18n, toasts, settings }
+  return { services, i18n, toasts, settings, takes }
 }
 
 export type Stores = ReturnType<typeof createStores>

@@ -8,11 +8,19 @@ export type RunningStores = {
 }
 
 export function startStores(stores: Stores): RunningStores {
-  const listenerRemovers: (() => void)[] = []
+  const listenerRemovers: (() => void)[] = [
+    stores.services.device.addForegroundListener((isInForeground) => {
+      if (isInForeground) void stores.takes.getState().refreshTakes()
+    }),
+  ]
 
   async function runLaunchSequence(): Promise<void> {
-    await stores.settings.getState().loadSettings()
+    await Promise.all([
+      stores.settings.getState().loadSettings(),
+      stores.takes.getState().loadTakes(),
+    ])
     stores.services.device.hideLaunchScreen()
+    await stores.takes.getState().reconcileTakes()
   }
 
   return {

@@ -77,6 +77,8 @@ export const takeSchema = z.object({
   /** A visible file directly inside the recordings directory. */
   filePath: z.string().regex(/^[^./][^/]*$/),
   fileSizeBytes: z.int().nonnegative(),
+  /** With the size, identifies a file that has no readable take id. Null for any other. */
+  untaggedModifiedAtMs: z.number().nullable().default(null),
   ...audioFormatSchema.shape,
   measurementMode: z.boolean(),
   initialInputId: z.string(),
