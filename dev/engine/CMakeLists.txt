@@ -12,6 +12,10 @@ add_library(baretake_ffmpeg_aac STATIC aac/FfmpegAacCodec.cpp aac/FfmpegProcess.
 target_include_directories(baretake_ffmpeg_aac PUBLIC "${CMAKE_CURRENT_LIST_DIR}")
 target_link_libraries(baretake_ffmpeg_aac PUBLIC baretake_core)
 
+file(GLOB cli_sources CONFIGURE_DEPENDS cli/*.cpp)
+add_executable(engine-cli ${cli_sources})
+target_link_libraries(engine-cli PRIVATE baretake_ffmpeg_aac)
+
 # The host links only once the Engine has an implementation.
 if(EXISTS "${CMAKE_CURRENT_LIST_DIR}/../../modules/audio-engine/cpp/api/Engine.cpp")
   add_subdirectory(host)
