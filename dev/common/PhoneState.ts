@@ -1,6 +1,6 @@
-import type { StoreApi } from 'zustand/vanilla'
+import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { NotificationContent } from '@/services/Notifier'
-import type { World } from './world'
+import { DEFAULT_WORLD, type World } from './world'
 
 export type OpenInput = {
   /** A MicId, or the device id of one of the computer's microphones. */
@@ -31,3 +31,17 @@ export type PhoneState = {
 }
 
 export type PhoneStore = StoreApi<PhoneState>
+
+export function createPhoneStore(): PhoneStore {
+  return createStore<PhoneState>(() => ({
+    world: DEFAULT_WORLD,
+    worldRevision: 0,
+    processId: null,
+    soundFileName: null,
+    openInputs: [],
+    takeNotification: null,
+    alerts: [],
+    receivedFiles: [],
+    hapticCount: 0,
+  }))
+}

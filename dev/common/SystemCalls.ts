@@ -19,6 +19,8 @@ export type SystemCalls = Pick<CoreModule, 'executeCommand'> &
   DirectoryOperations &
   KeyValueStorage &
   Omit<Notifier, 'requestPermission'> & {
+    openDecoder(path: string): Promise<void>
+    closeDecoder(): Promise<void>
     decodeFrames(range: FrameRange): Promise<Uint8Array>
     shareFile(file: SharedFile): Promise<void>
     openSystemApp(name: 'settings' | 'files'): Promise<void>

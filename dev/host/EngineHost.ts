@@ -18,7 +18,7 @@ export type StorageFaults = {
   isStalled?: boolean
 }
 
-export type FrameRange = { path: string; fromFrame: number; frameCount: number }
+export type FrameRange = { fromFrame: number; frameCount: number }
 
 type HostMessage =
   | BackendCall
@@ -90,9 +90,18 @@ export class EngineHost {
     await this.sendRequest('flushMessages', {})
   }
 
+  /** Opens the file that decodeFrames reads, in place of any earlier one. */
+  async openDecoder(path: string): Promise<void> {
+    await this.sendRequest('decoderCall', { method: 'open', path })
+  }
+
+  async closeDecoder(): Promise<void> {
+    await this.sendRequest('decoderCall', { method: 'close' })
+  }
+
   /** Resolves with interleaved float32 samples, fewer than requested at the end of the file. */
   decodeFrames(range: FrameRange): Promise<Buffer> {
-    return this.sendRequest('decodeFrames', range)
+    return this.sendRequest('decoderCall', { ...range, method: 'decodeFrames' })
   }
 
   /** Sends SIGKILL and waits for the exit. Pending and later requests reject. */

@@ -1,5 +1,6 @@
 import type { InputRequest } from '@/services/AudioEngine'
 import { hasErrorCode } from '@/services/EngineError'
+import { getErrorMessage } from '../common/getErrorMessage'
 import type {
   BufferFormat,
   InputBackend,
@@ -60,7 +61,7 @@ export function createBackendBridge(
     } catch (error) {
       sendReply({
         isDenied: hasErrorCode(error, 'denied'),
-        message: error instanceof Error ? error.message : String(error),
+        message: getErrorMessage(error),
       })
     }
   }

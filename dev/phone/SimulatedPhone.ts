@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { createStore } from 'zustand/vanilla'
 import type { TakeSnapshot } from '@/types/engineEvent'
-import type { PhoneState, PhoneStore } from '../common/PhoneState'
+import { createPhoneStore, type PhoneState } from '../common/PhoneState'
 import type { PhoneConnection } from '../common/SystemCalls'
-import { DEFAULT_WORLD, type World } from '../common/world'
+import type { World } from '../common/world'
 import { AppProcess } from './AppProcess'
 import type { ComputerInput } from './audio/ComputerStream'
 import { Room } from './sound/Room'
@@ -17,17 +16,7 @@ const WRITER_POLL_INTERVAL_MS = 2
 
 /** A phone and the world around it. Both outlive each launch of the app. */
 export class SimulatedPhone {
-  readonly store: PhoneStore = createStore<PhoneState>(() => ({
-    world: DEFAULT_WORLD,
-    worldRevision: 0,
-    processId: null,
-    soundFileName: null,
-    openInputs: [],
-    takeNotification: null,
-    alerts: [],
-    receivedFiles: [],
-    hapticCount: 0,
-  }))
+  readonly store = createPhoneStore()
   private readonly room = new Room()
   private computerInputs: ComputerInput[] = []
   private app: AppProcess

@@ -1,3 +1,4 @@
 add_executable(engine-host
-  FaultInjectingStorage.cpp MessageChannel.cpp RemoteInputBackend.cpp SinkCalls.cpp main.cpp)
+  FaultInjectingStorage.cpp MessageChannel.cpp PlaybackDecoder.cpp RemoteInputBackend.cpp
+  SinkCalls.cpp main.cpp)
 target_link_libraries(engine-host PRIVATE baretake_core baretake_ffmpeg_aac)

@@ -5,14 +5,14 @@
 #include <memory>
 #include <stdexcept>
 #include <thread>
-#include <vector>
+#include <utility>
 
 #include "FaultInjectingStorage.h"
 #include "MessageChannel.h"
+#include "PlaybackDecoder.h"
 #include "RemoteInputBackend.h"
 #include "aac/FfmpegAacCodec.h"
 #include "api/Engine.h"
-#include "formats/AudioFiles.h"
 
 namespace baretake {
 namespace {
@@ -41,9 +41,8 @@ class EngineHost {
       executeCommand(header);
     } else if (type == "setStorageFaults") {
       storage_->setFaults(parseStorageFaults(header));
-    } else if (type == "decodeFrames") {
-      // Off this thread, which must keep delivering buffers.
-      std::thread([this, header] { decodeFrames(header); }).detach();
+    } else if (type == "decoderCall") {
+      enqueueDecoderCall(header);
     } else if (type == "flushMessages") {
       sendReply(header["requestId"].asInt(), {});
     } else {
@@ -63,18 +62,17 @@ class EngineHost {
         [this, requestId](const std::string& json) { sendReply(requestId, json); });
   }
 
-  void decodeFrames(const Value& header) {
-    const int requestId = header["requestId"].asInt();
-    try {
-      const auto reader = AudioFiles(storage_, aacCodec_).openReader(header["path"].asString());
-      const size_t channels = reader->getInfo().format.channels;
-      std::vector<float> samples(header["frameCount"].asInt() * channels);
-      reader->seekToFrame(header["fromFrame"].asInt64());
-      const size_t byteCount = reader->readFrames(samples) * channels * sizeof(float);
-      sendReply(requestId, {reinterpret_cast<const char*>(samples.data()), byteCount});
-    } catch (const std::exception& error) {
-      channel_.sendMessage({{"type", "decodeFailed"}, {"requestId", requestId}}, error.what());
-    }
+  // Runs in order, off the thread that delivers buffers.
+  void enqueueDecoderCall(const Value& header) {
+    decoderThread_ = std::thread([this, header, previous = std::move(decoderThread_)]() mutable {
+      if (previous.joinable()) previous.join();
+      const int requestId = header["requestId"].asInt();
+      try {
+        sendReply(requestId, decoder_.executeRequest(header));
+      } catch (const std::exception& error) {
+        channel_.sendMessage({{"type", "decodeFailed"}, {"requestId", requestId}}, error.what());
+      }
+    });
   }
 
   MessageChannel channel_;
@@ -86,6 +84,8 @@ class EngineHost {
         channel_.sendMessage({{"type", "event"}}, json);
       });
   Engine engine_{{.inputBackend = backend_, .aacCodec = aacCodec_, .storage = storage_}};
+  PlaybackDecoder decoder_{AudioFiles(storage_, aacCodec_)};
+  std::thread decoderThread_;
 };
 
 }  // namespace

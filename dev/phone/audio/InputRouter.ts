@@ -36,7 +36,8 @@ export class InputRouter {
     )
     this.accessories = listAccessories(this.getWorld()).map((accessory) => ({
       ...accessory,
-      connectionId: previousIds.get(accessory.id) ?? this.nextConnectionId++,
+      connectionId:
+        previousIds.get(accessory.id) ?? String(this.nextConnectionId++),
     }))
     return this.accessories.find((mic) => !previousIds.has(mic.id))
   }

@@ -10,7 +10,7 @@ export type Microphone<Id extends string = string> = {
   sampleRateHz: number
   channels: ChannelCount
   /** Differs for each connection of an accessory. */
-  connectionId: number
+  connectionId: string
 }
 
 export type SimulatedMicrophone = Microphone<MicId>

@@ -10,7 +10,7 @@ const BUILT_IN = {
 
 /** Android gives a device a new id at each connection. */
 function identifyPort(mic: Microphone) {
-  return createPortIdentity(mic, String(mic.connectionId))
+  return createPortIdentity(mic, mic.connectionId)
 }
 
 /** The built-in mics claim two channels, and deliver one capsule twice. */
@@ -21,8 +21,8 @@ function getClaimedChannels(mic: Microphone): number {
 /** Combines the faults reported for Android phones, and converts silently to any format. */
 export const androidPhone: PhoneModel = {
   builtInMics: [
-    { ...BUILT_IN, id: 'bottom', connectionId: 1 },
-    { ...BUILT_IN, id: 'back', connectionId: 2 },
+    { ...BUILT_IN, id: 'bottom', connectionId: '1' },
+    { ...BUILT_IN, id: 'back', connectionId: '2' },
   ],
   maxOpenStreams: 2,
   switchDurationMs: 50,

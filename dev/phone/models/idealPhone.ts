@@ -6,7 +6,7 @@ const BUILT_IN = {
   kind: 'builtIn',
   name: 'Built-in microphone',
   sampleRateHz: 96000,
-  connectionId: 0,
+  connectionId: '0',
 } as const
 
 /** Hears every input at once, grants every request and reports every fact. */

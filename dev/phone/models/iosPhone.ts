@@ -5,7 +5,7 @@ const BUILT_IN = {
   kind: 'builtIn',
   name: 'iPhone Microphone',
   sampleRateHz: 48000,
-  connectionId: 0,
+  connectionId: '0',
 } as const
 
 function identifyPort(mic: Microphone) {

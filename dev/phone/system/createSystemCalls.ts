@@ -25,10 +25,9 @@ export function createSystemCalls(
       sandbox.checkCommandPaths(parameters)
       return host.core.executeCommand(command, parameters)
     },
-    async decodeFrames(range) {
-      sandbox.checkPath(range.path)
-      return host.decodeFrames(range)
-    },
+    openDecoder: async (path) => host.openDecoder(sandbox.checkPath(path)),
+    closeDecoder: () => host.closeDecoder(),
+    decodeFrames: (range) => host.decodeFrames(range),
 
     getMicrophonePermission: async () => getWorld().microphonePermission,
     async requestMicrophonePermission() {

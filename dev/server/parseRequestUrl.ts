@@ -1,0 +1,3 @@
+export function parseRequestUrl({ url = '/' }: { url?: string }): URL {
+  return new URL(`http://localhost/${url.replace(/^\//, '')}`)
+}
