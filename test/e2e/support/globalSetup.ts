@@ -1,0 +1,5 @@
+import { buildPreview } from '../../../dev/server/builtPreview'
+
+export default function buildPageOnce() {
+  return buildPreview('development')
+}
