@@ -1,6 +1,8 @@
 import { createToastStore } from '@/components/toast/createToastStore'
 import { createI18n } from '@/i18n/createI18n'
 import type { Services } from '@/services/Services'
+import { createInputCoordinator } from './inputs/createInputCoordinator'
+import { createRecorderStore } from './recorder/createRecorderStore'
 import { createSettingsStore } from './settings/createSettingsStore'
 import { createTakesStore } from './takes/createTakesStore'
 
@@ -12,8 +14,15 @@ export function createStores(services: Services) {
 
   const settings = createSettingsStore(dependencies)
   const takes = createTakesStore(dependencies, settings)
+  const inputs = createInputCoordinator(dependencies, settings)
+  const recorder = createRecorderStore({
+    ...dependencies,
+    settings,
+    takes,
+    inputs,
+  })
 
-  return { services, i18n, toasts, settings, takes }
+  return { services, i18n, toasts, settings, takes, inputs, recorder }
 }
 
 export type Stores = ReturnType<typeof createStores>

@@ -1,4 +1,5 @@
 import type { Stores } from './createStores'
+import { watchRecorder } from './recorder/watchRecorder'
 
 export type RunningStores = {
   /** Resolves when the launch sequence has finished. */
@@ -9,17 +10,25 @@ export type RunningStores = {
 
 export function startStores(stores: Stores): RunningStores {
   const listenerRemovers: (() => void)[] = [
+    stores.inputs.startListening(),
+    watchRecorder({ ...stores, t: stores.i18n.t }, stores.recorder),
     stores.services.device.addForegroundListener((isInForeground) => {
       if (isInForeground) void stores.takes.getState().refreshTakes()
     }),
   ]
 
   async function runLaunchSequence(): Promise<void> {
-    await Promise.all([
+    const storesLoaded = Promise.all([
       stores.settings.getState().loadSettings(),
       stores.takes.getState().loadTakes(),
+      stores.inputs.list.getState().refreshInputs(),
     ])
-    stores.services.device.hideLaunchScreen()
+    // A take that still runs in the engine is reattached to before any other is recovered.
+    await stores.recorder
+      .getState()
+      .restoreRecorder(storesLoaded)
+      .finally(() => stores.services.device.hideLaunchScreen())
+    await stores.recorder.getState().recoverTakes()
     await stores.takes.getState().reconcileTakes()
   }
 

@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next'
 import { Sheet } from '@/components/Sheet'
+import { useIsTakeActive } from '@/features/recorder/useRecorder'
 import { DefaultFormatSection } from './settings/components/DefaultFormatSection'
 
 export function FormatPickerScreen() {
   const { t } = useTranslation()
+  const isTakeActive = useIsTakeActive()
   return (
     <Sheet
       title={t('settings.formatSheetTitle')}
-      subtitle={t('settings.formatSheetSubtitle')}
+      subtitle={t(
+        isTakeActive
+          ? 'settings.lockedDuringTake'
+          : 'settings.formatSheetSubtitle'
+      )}
     >
-      <DefaultFormatSection />
+      <DefaultFormatSection isLocked={isTakeActive} />
     </Sheet>
   )
 }

@@ -6,6 +6,9 @@ import type { StackRoutes } from '@/navigation/types'
 import { AboutScreen } from './AboutScreen'
 import { FormatPickerScreen } from './FormatPickerScreen'
 import { HomeTabs } from './HomeTabs'
+import { InputReportScreen } from './InputReportScreen'
+import { MicPickerScreen } from './MicPickerScreen'
+import { RecordScreen } from './RecordScreen'
 
 const Stack = createNativeStackNavigator<StackRoutes>()
 
@@ -23,6 +26,11 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen
+          name="Record"
+          component={RecordScreen}
+          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        />
         <Stack.Group
           screenOptions={{
             presentation: 'transparentModal',
@@ -30,6 +38,8 @@ export function RootNavigator() {
           }}
         >
           <Stack.Screen name="FormatPicker" component={FormatPickerScreen} />
+          <Stack.Screen name="MicPicker" component={MicPickerScreen} />
+          <Stack.Screen name="InputReport" component={InputReportScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -81,6 +81,8 @@ export const takeSchema = z.object({
   untaggedModifiedAtMs: z.number().nullable().default(null),
   ...audioFormatSchema.shape,
   measurementMode: z.boolean(),
+  /** Measurement mode was not requested, because the system would have changed the mic. */
+  hasMicConflict: z.boolean().default(false),
   initialInputId: z.string(),
   favourite: z.boolean(),
   notes: takeNotesSchema,

@@ -18,6 +18,7 @@ export function createTake(fields: RequiredFields & Partial<Take>): Take {
     fileSizeBytes: 0,
     untaggedModifiedAtMs: null,
     measurementMode: false,
+    hasMicConflict: false,
     initialInputId: '',
     favourite: false,
     notes: '',

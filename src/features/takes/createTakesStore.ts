@@ -23,6 +23,8 @@ export type NewTakeOptions = {
   format: AudioFormat
   measurementMode: boolean
   initialInputId: string
+  hasMicConflict?: boolean
+  notes?: string
 }
 
 /** The name and the file path change together, through renameTake. */
@@ -154,6 +156,8 @@ export function createTakesStore(
               status: 'recording',
               measurementMode: options.measurementMode,
               initialInputId: options.initialInputId,
+              hasMicConflict: options.hasMicConflict ?? false,
+              notes: options.notes ?? '',
             })
           )
         }),

@@ -1,0 +1,133 @@
+import { hasErrorCode } from '@/services/EngineError'
+import type { TakeSnapshot } from '@/types/engineEvent'
+import type { Take } from '@/types/take'
+import { convertFramesToMs } from '@/utils/frameTime'
+import { createFileTags } from '../takes/createFileTags'
+import { appendNoteLines, createNoteLines } from '../takes/noteLines'
+import type { ActiveTake } from './activeTake'
+import { parseJournal, summarizeJournal } from './journal'
+import type { RecorderDependencies } from './RecorderDependencies'
+
+type Outcome = Pick<TakeSnapshot, 'journal' | 'frameCount' | 'fileSizeBytes'> &
+  Partial<Pick<TakeSnapshot, 'statistics'>>
+
+/** The commit point of a take. Until this one write, the next launch recovers it. */
+function storeOutcome(
+  { t, takes }: RecorderDependencies,
+  takeId: string,
+  status: 'complete' | 'recovered',
+  { journal, frameCount, fileSizeBytes, statistics }: Outcome
+): Promise<Take> {
+  return takes.getState().updateTake(takeId, (take) => {
+    const summary = summarizeJournal(t, take, journal, frameCount)
+    return {
+      ...summary,
+      status,
+      frameCount,
+      fileSizeBytes,
+      durationMs: convertFramesToMs(frameCount, take.sampleRateHz),
+      statistics: statistics ?? summary.statistics,
+      notes: appendNoteLines(
+        take.notes,
+        createNoteLines(t, { ...take, ...summary })
+      ),
+    }
+  })
+}
+
+/** Never rejects: the JSON already holds every fact, and the next launch removes a stray journal. */
+async function tagAudioAndRemoveJournal(
+  { services, t, takes }: RecorderDependencies,
+  take: Take
+): Promise<void> {
+  const { getAudioPath, getJournalPath } = takes.getState()
+  await Promise.allSettled([
+    services.audioEngine.writeTags(getAudioPath(take), createFileTags(t, take)),
+    services.fileStore.removePath(getJournalPath(take.id)),
+  ])
+}
+
+/** After a failed write, the engine may not have been able to finalize the file. */
+function hasStoppedCleanly({ journal }: TakeSnapshot): boolean {
+  return journal.every(
+    (entry) => entry.type !== 'stopped' || entry.reason === 'user'
+  )
+}
+
+async function repairAudio(
+  { services, takes }: RecorderDependencies,
+  activeTake: ActiveTake
+): Promise<Outcome> {
+  const { takes: storedTakes, getAudioPath } = takes.getState()
+  const take = storedTakes.find(({ id }) => id === activeTake.id)
+  if (!take) return activeTake
+  const info = await services.audioEngine.recoverFile(getAudioPath(take))
+  return { ...activeTake, ...info }
+}
+
+/** Saves a take that has stopped. Without the engine's `finalSnapshot`, the file is read. */
+export async function saveActiveTake(
+  dependencies: RecorderDependencies,
+  activeTake: ActiveTake,
+  finalSnapshot: TakeSnapshot | null
+): Promise<void> {
+  const { takes } = dependencies
+  // If the JSON was lost during the take, a refresh rebuilds it from the file's tags.
+  if (!takes.getState().takes.some(({ id }) => id === activeTake.id)) {
+    await takes.getState().refreshTakes()
+  }
+  const outcome =
+    finalSnapshot && hasStoppedCleanly(finalSnapshot)
+      ? finalSnapshot
+      : await repairAudio(dependencies, activeTake)
+  const take = await storeOutcome(
+    dependencies,
+    activeTake.id,
+    'complete',
+    outcome
+  )
+  // Naming moves the audio file, so it follows the tags. Take Detail waits for neither.
+  void tagAudioAndRemoveJournal(dependencies, take).then(() =>
+    takes.getState().nameTakeByStreet(take.id)
+  )
+}
+
+/** Finalizes a killed take, and returns whether it had audio. Rejects if it cannot be read. */
+export async function recoverTake(
+  dependencies: RecorderDependencies,
+  take: Take
+): Promise<boolean> {
+  const { audioEngine, fileStore } = dependencies.services
+  const library = dependencies.takes.getState()
+  const [journalText] = await fileStore.readTextFiles([
+    library.getJournalPath(take.id),
+  ])
+  const journal = parseJournal(journalText ?? '')
+  const info = await audioEngine
+    .recoverFile(library.getAudioPath(take))
+    .catch((error) => {
+      if (hasErrorCode(error, 'fileNotFound')) return null
+      throw error
+    })
+
+  if (info) {
+    const recovered = await storeOutcome(dependencies, take.id, 'recovered', {
+      ...info,
+      journal,
+    })
+    await tagAudioAndRemoveJournal(dependencies, recovered)
+  } else if (journal.length === 0) {
+    // The app was killed before the engine created the audio file.
+    await library.discardTake(take.id)
+  } else {
+    // The file was moved from outside. The library marks the row, and lists a renamed file.
+    const frameCount = journal.at(-1)?.frame ?? 0
+    await storeOutcome(dependencies, take.id, 'recovered', {
+      journal,
+      frameCount,
+      fileSizeBytes: 0,
+    })
+    await library.refreshTakes()
+  }
+  return info !== null
+}

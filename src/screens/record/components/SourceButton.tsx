@@ -1,0 +1,60 @@
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native'
+import { Icon, type IconName } from '@/components/Icon'
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '@/components/theme'
+import { Typography } from '@/components/Typography'
+
+type SourceButtonProps = {
+  value: string
+  actionName: string
+  isLocked: boolean
+  onPress: () => void
+  icon?: IconName
+  style?: StyleProp<ViewStyle>
+}
+
+/** A locked button loses its chevrons but does not fade, since its value describes the take. */
+export function SourceButton({
+  value,
+  actionName,
+  isLocked,
+  onPress,
+  icon,
+  style,
+}: SourceButtonProps) {
+  const styles = useStyles()
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${actionName} ${value}`}
+      disabled={isLocked}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.button, style, pressed && styles.pressed]}
+    >
+      {icon && <Icon name={icon} size={17} color="brand" />}
+      <Typography variant="label" style={styles.value}>
+        {value}
+      </Typography>
+      {!isLocked && <Icon name="chevrons-up-down" size={14} color="muted" />}
+    </Pressable>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+  },
+  pressed: { backgroundColor: colors.wash },
+  value: { flexShrink: 1 },
+}))
