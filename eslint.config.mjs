@@ -40,7 +40,7 @@ export default [
     ...reactHooks.configs.flat.recommended,
   },
   {
-    files: ['*.config.js'],
+    files: ['**/*.config.js'],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
