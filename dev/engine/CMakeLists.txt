@@ -16,7 +16,4 @@ file(GLOB cli_sources CONFIGURE_DEPENDS cli/*.cpp)
 add_executable(engine-cli ${cli_sources})
 target_link_libraries(engine-cli PRIVATE baretake_ffmpeg_aac)
 
-# The host links only once the Engine has an implementation.
-if(EXISTS "${CMAKE_CURRENT_LIST_DIR}/../../modules/audio-engine/cpp/api/Engine.cpp")
-  add_subdirectory(host)
-endif()
+add_subdirectory(host)
