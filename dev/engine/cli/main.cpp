@@ -3,6 +3,7 @@
 
 #include "aac/FfmpegAacCodec.h"
 #include "cli/FileCommands.h"
+#include "cli/RecordCommand.h"
 #include "common/EngineError.h"
 
 namespace baretake {
@@ -18,6 +19,11 @@ struct Subcommand {
 
 std::vector<Subcommand> listSubcommands() {
   return {
+      {"record",
+       "OUT --container C --rate HZ --channels N (--bits B | --kbps K)",
+       1,
+       {"--container", "--rate", "--channels", "--bits", "--kbps"},
+       runRecordCommand},
       {"recover", "FILE", 1, {}, runRecoverCommand},
       {"probe", "FILE", 1, {}, runProbeCommand},
       {"peaks", "FILE", 1, {}, runPeaksCommand},
