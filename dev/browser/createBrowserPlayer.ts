@@ -16,14 +16,22 @@ export function createBrowserPlayer(
   return {
     async openPlayback({ path }, listener) {
       const file = await callCore('probeFile', { path })
-      await callSystem('openDecoder', path)
-      await platform.beginPlayback()
       const playback = new StreamedPlayback(file, decodeFrames, listener)
       const subscription = platform.onPlaybackInterrupted(() =>
         playback.interrupt()
       )
       return {
-        play: async () => playback.play(),
+        async play() {
+          // As on a phone, each play opens the file again by its path.
+          const decoderOpened = callSystem('openDecoder', path)
+          playback.play()
+          try {
+            await Promise.all([decoderOpened, platform.beginPlayback()])
+          } catch (error) {
+            playback.pause()
+            throw error
+          }
+        },
         pause: () => playback.pause(),
         seekTo: (positionMs) => playback.seekTo(positionMs),
         async close() {

@@ -1,3 +1,4 @@
+import { EngineError } from '@/services/EngineError'
 import type { NativeModules } from '../../modules/audio-engine/src/createNativeClient'
 import { createEmitter } from './createEmitter'
 import type { PhoneConnection } from './SystemCalls'
@@ -46,6 +47,10 @@ export function createNativeModules({
         callSystem('requestMicrophonePermission'),
       listInputs: () => callSystem('listInputs'),
       async beginPlayback() {
+        const { world, openInputs } = store.getState()
+        if (world.phoneModel === 'ios' && openInputs.length > 0) {
+          throw new EngineError('invalidState', 'an input stream is open')
+        }
         isPlaybackActive = true
       },
       async endPlayback() {

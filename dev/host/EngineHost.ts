@@ -1,8 +1,9 @@
 import { spawn } from 'node:child_process'
 import { existsSync } from 'node:fs'
-import { resolve } from 'node:path'
+import { join } from 'node:path'
 import { EngineError } from '@/services/EngineError'
 import type { Spec as CoreModule } from '../../modules/audio-engine/src/NativeAudioCore'
+import { ENGINE_DIRECTORY } from '../../scripts/engineDirectory'
 import { createEmitter } from '../common/createEmitter'
 import { PendingRequests } from '../common/PendingRequests'
 import { createBackendBridge, type BackendCall } from './createBackendBridge'
@@ -26,8 +27,7 @@ type HostMessage =
   | { type: 'reply' | 'decodeFailed'; requestId: number }
 
 function spawnHostProcess() {
-  const directory = process.env.BARETAKE_ENGINE_DIRECTORY ?? 'build/engine'
-  const executablePath = resolve(directory, 'engine-host')
+  const executablePath = join(ENGINE_DIRECTORY, 'engine-host')
   if (!existsSync(executablePath)) {
     throw new Error(`${executablePath} is missing: run npm run build:engine`)
   }

@@ -81,8 +81,7 @@ export class AudioSystem implements InputBackend {
       stream.close()
       throwUnavailable('the app was killed')
     }
-    const { interruption } = this.getWorld()
-    if (interruption) stream.interrupt(interruption)
+    this.reportInterruption(stream)
 
     const setTakeActive = (isTakeActive: boolean) => {
       this.streams.set(stream, { isTakeActive })
@@ -183,6 +182,14 @@ export class AudioSystem implements InputBackend {
     return new ComputerStream(input.mic, request, sink, this.model, capture)
   }
 
+  private reportInterruption(stream: Stream): void {
+    const { interruption } = this.getWorld()
+    if (interruption === null) return
+    const isIdentified =
+      this.model.identifiesInterruption || interruption === 'silenced'
+    stream.interrupt(isIdentified ? interruption : 'system')
+  }
+
   private closeStream(stream: Stream): void {
     stream.close()
     this.streams.delete(stream)
@@ -202,8 +209,8 @@ export class AudioSystem implements InputBackend {
       if (world.microphonePermission !== 'granted') {
         stream.fail('microphone permission was revoked')
       }
-      if (world.interruption && world.interruption !== previous.interruption) {
-        stream.interrupt(world.interruption)
+      if (world.interruption !== previous.interruption) {
+        this.reportInterruption(stream)
       }
     }
     if (!isDeepStrictEqual(listAccessories(world), listAccessories(previous))) {

@@ -19,6 +19,8 @@ export interface PhoneModel {
   stopsOnFormatChange: boolean
   /** An interruption stops the buffers. Otherwise they continue, as zeros unless it is an alarm. */
   stopsOnInterruption: boolean
+  /** Otherwise a call and an alarm are both reported as "system". */
+  identifiesInterruption: boolean
   canOpenInBackground: boolean
 
   describePort(mic: Microphone): InputPort

@@ -31,6 +31,7 @@ export const androidPhone: PhoneModel = {
   sharesOneSignal: true,
   stopsOnFormatChange: false,
   stopsOnInterruption: false,
+  identifiesInterruption: true,
   canOpenInBackground: true,
 
   describePort: (mic) => ({

@@ -23,6 +23,7 @@ export const idealPhone: PhoneModel = {
   sharesOneSignal: false,
   stopsOnFormatChange: false,
   stopsOnInterruption: true,
+  identifiesInterruption: true,
   canOpenInBackground: true,
 
   describePort: (mic) => ({

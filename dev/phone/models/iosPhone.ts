@@ -26,6 +26,7 @@ export const iosPhone: PhoneModel = {
   sharesOneSignal: false,
   stopsOnFormatChange: true,
   stopsOnInterruption: true,
+  identifiesInterruption: false,
   canOpenInBackground: false,
 
   describePort: (mic) => ({

@@ -18,6 +18,15 @@ function createRealDirectory(...segments: string[]): string {
   return realpathSync.native(path)
 }
 
+/** True for an absolute path with no ".." segment. */
+function isDirectPath(path: unknown): path is string {
+  return (
+    typeof path === 'string' &&
+    isAbsolute(path) &&
+    !path.split(sep).includes('..')
+  )
+}
+
 /** Resolves symbolic links in the part of `path` that exists. */
 function resolveLinks(path: string): string {
   if (existsSync(path)) return realpathSync.native(path)
@@ -42,7 +51,7 @@ export class Sandbox {
 
   /** Returns `path`, or throws "invalidArgument" when it is outside the app's directories. */
   checkPath(path: unknown): string {
-    if (typeof path === 'string' && isAbsolute(path)) {
+    if (isDirectPath(path)) {
       const realPath = resolveLinks(path) + sep
       const roots = Object.values(this.directories)
       if (roots.some((root) => realPath.startsWith(root + sep))) return path
