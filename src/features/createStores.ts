@@ -1,10 +1,13 @@
 import { createToastStore } from '@/components/toast/createToastStore'
 import { createI18n } from '@/i18n/createI18n'
 import type { Services } from '@/services/Services'
+import { createExportStore } from './export/createExportStore'
 import { createInputCoordinator } from './inputs/createInputCoordinator'
+import { createPlaybackStore } from './playback/createPlaybackStore'
 import { createRecorderStore } from './recorder/createRecorderStore'
 import { createSettingsStore } from './settings/createSettingsStore'
 import { createTakesStore } from './takes/createTakesStore'
+import { createTrimStore } from './trim/createTrimStore'
 
 /** Wires the features together. Nothing runs until startStores. */
 export function createStores(services: Services) {
@@ -21,8 +24,22 @@ export function createStores(services: Services) {
     takes,
     inputs,
   })
+  const playback = createPlaybackStore(dependencies, takes)
+  const trim = createTrimStore(dependencies, takes, playback)
+  const exporter = createExportStore(dependencies, takes)
 
-  return { services, i18n, toasts, settings, takes, inputs, recorder }
+  return {
+    services,
+    i18n,
+    toasts,
+    settings,
+    takes,
+    inputs,
+    recorder,
+    playback,
+    trim,
+    exporter,
+  }
 }
 
 export type Stores = ReturnType<typeof createStores>

@@ -13,7 +13,9 @@ export function startStores(stores: Stores): RunningStores {
     stores.inputs.startListening(),
     watchRecorder({ ...stores, t: stores.i18n.t }, stores.recorder),
     stores.services.device.addForegroundListener((isInForeground) => {
-      if (isInForeground) void stores.takes.getState().refreshTakes()
+      if (!isInForeground) return
+      void stores.takes.getState().refreshTakes()
+      void stores.exporter.getState().sweepExports()
     }),
   ]
 
@@ -30,6 +32,7 @@ export function startStores(stores: Stores): RunningStores {
       .finally(() => stores.services.device.hideLaunchScreen())
     await stores.recorder.getState().recoverTakes()
     await stores.takes.getState().reconcileTakes()
+    await stores.exporter.getState().sweepExports()
   }
 
   return {

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { TabRoutes } from '@/navigation/types'
 import { TabBar } from './home/components/TabBar'
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen'
+import { RecordingsScreen } from './RecordingsScreen'
 import { SettingsScreen } from './SettingsScreen'
 
 const Tabs = createBottomTabNavigator<TabRoutes>()
@@ -11,6 +13,8 @@ export function HomeTabs() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
+      <Tabs.Screen name="Recordings" component={RecordingsScreen} />
+      <Tabs.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   )

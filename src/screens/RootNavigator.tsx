@@ -4,11 +4,14 @@ import { StatusBar } from 'react-native'
 import { useColors, useIsDarkTheme } from '@/components/theme'
 import type { StackRoutes } from '@/navigation/types'
 import { AboutScreen } from './AboutScreen'
+import { ExportScreen } from './ExportScreen'
 import { FormatPickerScreen } from './FormatPickerScreen'
 import { HomeTabs } from './HomeTabs'
 import { InputReportScreen } from './InputReportScreen'
 import { MicPickerScreen } from './MicPickerScreen'
 import { RecordScreen } from './RecordScreen'
+import { TakeDetailScreen } from './TakeDetailScreen'
+import { TrimScreen } from './TrimScreen'
 
 const Stack = createNativeStackNavigator<StackRoutes>()
 
@@ -25,6 +28,13 @@ export function RootNavigator() {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="TakeDetail" component={TakeDetailScreen} />
+        <Stack.Screen
+          name="Trim"
+          component={TrimScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen
           name="Record"

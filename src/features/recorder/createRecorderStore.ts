@@ -27,6 +27,8 @@ export type RecorderState = {
   lastSavedTakeId: string | null
   /** The takes recovered at this launch. */
   recoveredTakeIds: string[]
+  /** True from launch until every killed take has been tried. */
+  isRecovering: boolean
   freeBytes: number | null
 
   /** Reattaches to a running take once the stores have loaded. Commands wait for it. */
@@ -132,6 +134,7 @@ export function createRecorderStore(dependencies: RecorderDependencies) {
       saveErrorMessage: null,
       lastSavedTakeId: null,
       recoveredTakeIds: [],
+      isRecovering: true,
       freeBytes: null,
 
       restoreRecorder: (storesLoaded) =>
@@ -168,6 +171,7 @@ export function createRecorderStore(dependencies: RecorderDependencies) {
             )
           }
         }
+        set({ isRecovering: false })
       },
 
       requestPermissions: () => enqueueCommand(requestPermissions),

@@ -44,12 +44,7 @@ export class TakeLibrary {
       (await fileStore.getDirectories()).recordings
     )
     const files = await this.directory.listFiles()
-    const takes = await readStoredTakes(
-      fileStore,
-      this.directory,
-      files,
-      this.takes
-    )
+    const takes = await readStoredTakes(this.directory, files, this.takes)
     if (takes !== this.takes) this.setTakes(sortNewestFirst(takes))
     // After the first scan, a staged file may belong to a trim in progress.
     if (!this.lastScan) {

@@ -74,6 +74,8 @@ export type TakesState = Reconciliation & {
   /** Permanently removes a take's JSON, journal and own audio. Not for the active take. */
   discardTake(takeId: string): Promise<void>
   discardDeletedTakes(): Promise<void>
+  /** Checks the directory again first, and keeps a take whose file has come back. */
+  removeMissingTake(takeId: string): Promise<void>
 }
 
 export type TakesStore = StoreApi<TakesState>
@@ -219,6 +221,10 @@ export function createTakesStore(
         removeTakes(library, (take) => take.id === takeId),
       discardDeletedTakes: () =>
         removeTakes(library, (take) => take.status === 'deleted'),
+      async removeMissingTake(takeId) {
+        await get().refreshTakes()
+        if (get().missingTakeIds.has(takeId)) await get().discardTake(takeId)
+      },
     }
   })
 }

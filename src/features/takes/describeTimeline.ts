@@ -85,3 +85,8 @@ export function describeTimeline(
       positionMs: convertFramesToMs(entry.frame, sampleRateHz),
     }))
 }
+
+/** Whether an entry gets a line in the notes and a red marker. Clips can number a hundred. */
+export function isIncident({ type }: TimelineEntry): boolean {
+  return !['started', 'paused', 'resumed', 'clip'].includes(type)
+}

@@ -1,24 +1,28 @@
 import type { TFunction } from 'i18next'
 import { formatTimecode } from '@/i18n/formatDuration'
 import { takeNotesSchema } from '@/types/take'
+import { convertFramesToMs } from '@/utils/frameTime'
 import {
   describeTimeline,
-  type TimelineEntry,
+  isIncident,
   type TimelineSource,
 } from './describeTimeline'
 
-const TIMELINE_ONLY_TYPES: TimelineEntry['type'][] = [
-  'started',
-  'paused',
-  'resumed',
-  'clip',
-]
-
 /** The lines that a take's notes get, such as "00:42 switched from Back mic to Earbuds". */
-export function createNoteLines(t: TFunction, take: TimelineSource): string[] {
+export function createNoteLines(
+  t: TFunction,
+  take: TimelineSource,
+  offsetFrames = 0
+): string[] {
   return describeTimeline(t, take)
-    .filter(({ type }) => !TIMELINE_ONLY_TYPES.includes(type))
-    .map(({ positionMs, label }) => `${formatTimecode(positionMs)} ${label}`)
+    .filter(isIncident)
+    .map(({ frame, label }) => {
+      const positionMs = convertFramesToMs(
+        frame + offsetFrames,
+        take.sampleRateHz
+      )
+      return `${formatTimecode(positionMs)} ${label}`
+    })
 }
 
 /** Appends the lines that fit within the length limit. Existing text is never truncated. */

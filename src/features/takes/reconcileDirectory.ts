@@ -1,15 +1,11 @@
-import uuid from 'react-native-uuid'
 import { hasErrorCode } from '@/services/EngineError'
 import type { DirectoryEntry } from '@/services/FileStore'
-import { takeSchema, type Take } from '@/types/take'
+import type { Take } from '@/types/take'
+import { adoptFiles, type SkippedFile } from './adoptFiles'
 import { matchesTaggedFile, matchesUntaggedFile } from './storage/fileIdentity'
 import { findMismatches } from './storage/findMismatches'
-import { rebuildTake, type ProbedFile } from './storage/rebuildTake'
-import { getSidecarName } from './storage/sidecarNames'
+import type { ProbedFile } from './storage/rebuildTake'
 import type { Scan, TakeLibrary } from './TakeLibrary'
-
-/** A file in the recordings directory that gets no row. */
-export type SkippedFile = { fileName: string; error: unknown }
 
 export type Reconciliation = {
   missingTakeIds: ReadonlySet<string>
@@ -63,36 +59,6 @@ function relinkTake(
       fileSizeBytes: entry.sizeBytes,
     })
   )
-}
-
-/** Gives each file a take, and returns the files whose JSON could not be written. */
-async function adoptFiles(
-  library: TakeLibrary,
-  scan: Scan,
-  probedFiles: ProbedFile[]
-): Promise<SkippedFile[]> {
-  const takesById = new Map(library.takes.map((take) => [take.id, take]))
-  const skippedFiles: SkippedFile[] = []
-  const adoptedTakes: Take[] = []
-  for (const file of probedFiles) {
-    const taggedId = takeSchema.shape.id.safeParse(file.info.tags?.takeId).data
-    // The file of a running take, renamed from outside, is relinked once the take has ended.
-    if (taggedId && takesById.get(taggedId)?.status === 'recording') continue
-    const isIdFree =
-      taggedId &&
-      !takesById.has(taggedId) &&
-      !scan.files.has(getSidecarName(taggedId, 'json'))
-    const take = rebuildTake(isIdFree ? taggedId : uuid.v4(), file)
-    try {
-      await library.enqueueMutation(() => library.directory.writeTake(take))
-      takesById.set(take.id, take)
-      adoptedTakes.push(take)
-    } catch (error) {
-      skippedFiles.push({ fileName: file.entry.name, error })
-    }
-  }
-  library.publishNewTakes(adoptedTakes)
-  return skippedFiles
 }
 
 /**

@@ -1,8 +1,10 @@
+import uuid from 'react-native-uuid'
 import { hasErrorCode } from '@/services/EngineError'
 import type { DirectoryEntry } from '@/services/FileStore'
 import type { Services } from '@/services/Services'
 import type { Take } from '@/types/take'
 import { matchesTaggedFile, matchesUntaggedFile } from './fileIdentity'
+import { parseTakeJson } from './parseTakeJson'
 import { getSidecarName, type SidecarKind } from './sidecarNames'
 
 export type FilesByName = Map<string, DirectoryEntry>
@@ -34,6 +36,26 @@ export class TakeDirectory {
     )
   }
 
+  /** Null stands for a file that is unreadable, damaged or of an unknown version. */
+  async readTakes(fileNames: string[]): Promise<(Take | null)[]> {
+    const texts = await this.services.fileStore.readTextFiles(
+      fileNames.map((name) => this.getFilePath(name))
+    )
+    return texts.map((text) => parseTakeJson(text ?? ''))
+  }
+
+  renameUnreadableJson(takeId: string): Promise<void> {
+    const path = this.getSidecarPath(takeId, 'json')
+    return this.services.fileStore.moveFile(
+      path,
+      `${path}.${uuid.v4()}.unreadable`
+    )
+  }
+
+  removeSidecar(takeId: string, kind: SidecarKind): Promise<void> {
+    return this.services.fileStore.removePath(this.getSidecarPath(takeId, kind))
+  }
+
   writeTake(take: Take): Promise<void> {
     return this.services.fileStore.writeTextFile(
       this.getSidecarPath(take.id, 'json'),
@@ -55,7 +77,7 @@ export class TakeDirectory {
     try {
       await moveAudio(this.getFilePath(take.filePath))
     } catch (error) {
-      await fileStore.removePath(pendingPath)
+      await this.removeSidecar(take.id, 'pending')
       throw error
     }
     await this.applyPendingJson(take.id)
@@ -96,8 +118,8 @@ export class TakeDirectory {
       await fileStore.removePath(this.getFilePath(take.filePath))
     }
     if (files.has(getSidecarName(take.id, 'journal'))) {
-      await fileStore.removePath(this.getSidecarPath(take.id, 'journal'))
+      await this.removeSidecar(take.id, 'journal')
     }
-    await fileStore.removePath(this.getSidecarPath(take.id, 'json'))
+    await this.removeSidecar(take.id, 'json')
   }
 }

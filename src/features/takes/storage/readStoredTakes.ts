@@ -1,7 +1,4 @@
-import uuid from 'react-native-uuid'
-import type { FileStore } from '@/services/FileStore'
 import type { Take } from '@/types/take'
-import { parseTakeJson } from './parseTakeJson'
 import { getSidecarName, parseSidecarName } from './sidecarNames'
 import type { FilesByName, TakeDirectory } from './TakeDirectory'
 
@@ -22,54 +19,58 @@ function hasAudioMoved(
   )
 }
 
+function listSidecarIds(files: FilesByName) {
+  const jsonIds: string[] = []
+  const pendingIds: string[] = []
+  for (const fileName of files.keys()) {
+    const sidecar = parseSidecarName(fileName)
+    if (sidecar?.extension === 'json') jsonIds.push(sidecar.takeId)
+    if (sidecar?.extension === 'pending') pendingIds.push(sidecar.takeId)
+  }
+  return { jsonIds, pendingIds }
+}
+
 /**
- * Adds to `knownTakes` every other take in `files`, with one read. Settles interrupted commits and
- * renames each unreadable JSON, so that nothing overwrites it.
+ * Adds to `knownTakes` every other take in `files`, with one read, and settles interrupted commits.
+ * Each unreadable JSON is renamed, so that nothing overwrites it, and removed from `files`.
  */
 export async function readStoredTakes(
-  fileStore: FileStore,
   directory: TakeDirectory,
   files: FilesByName,
   knownTakes: Take[]
 ): Promise<Take[]> {
   const takesById = new Map(knownTakes.map((take) => [take.id, take]))
-  const unknownIds: string[] = []
-  const pendingIds: string[] = []
-  for (const fileName of files.keys()) {
-    const sidecar = parseSidecarName(fileName)
-    if (sidecar?.extension === 'pending') pendingIds.push(sidecar.takeId)
-    if (sidecar?.extension === 'json' && !takesById.has(sidecar.takeId))
-      unknownIds.push(sidecar.takeId)
-  }
+  const { jsonIds, pendingIds } = listSidecarIds(files)
+  const unknownIds = jsonIds.filter((takeId) => !takesById.has(takeId))
   if (unknownIds.length + pendingIds.length === 0) return knownTakes
 
-  const texts = await fileStore.readTextFiles([
-    ...unknownIds.map((takeId) => directory.getSidecarPath(takeId, 'json')),
-    ...pendingIds.map((takeId) => directory.getSidecarPath(takeId, 'pending')),
+  const parsedTakes = await directory.readTakes([
+    ...unknownIds.map((takeId) => getSidecarName(takeId, 'json')),
+    ...pendingIds.map((takeId) => getSidecarName(takeId, 'pending')),
   ])
-  const parsedTakes = texts.map((text) => parseTakeJson(text ?? ''))
-
-  const unreadablePaths: string[] = []
+  const repairs: Promise<unknown>[] = []
   unknownIds.forEach((takeId, index) => {
     const take = parsedTakes[index]
-    if (take?.id === takeId) takesById.set(takeId, take)
-    else unreadablePaths.push(directory.getSidecarPath(takeId, 'json'))
+    if (take?.id === takeId) {
+      takesById.set(takeId, take)
+    } else {
+      repairs.push(
+        directory
+          .renameUnreadableJson(takeId)
+          .then(() => files.delete(getSidecarName(takeId, 'json')))
+      )
+    }
+  })
+  pendingIds.forEach((takeId, index) => {
+    const pending = parsedTakes[unknownIds.length + index]
+    if (pending && hasAudioMoved(pending, takesById.get(takeId), files)) {
+      takesById.set(takeId, pending)
+      repairs.push(directory.applyPendingJson(takeId))
+    } else {
+      repairs.push(directory.removeSidecar(takeId, 'pending'))
+    }
   })
   // A repair that fails must not hide the other takes. The next scan retries it.
-  await Promise.allSettled(
-    unreadablePaths.map((path) =>
-      fileStore.moveFile(path, `${path}.${uuid.v4()}.unreadable`)
-    )
-  )
-  await Promise.allSettled(
-    pendingIds.map((takeId, index) => {
-      const pending = parsedTakes[unknownIds.length + index]
-      if (!pending || !hasAudioMoved(pending, takesById.get(takeId), files)) {
-        return fileStore.removePath(directory.getSidecarPath(takeId, 'pending'))
-      }
-      takesById.set(takeId, pending)
-      return directory.applyPendingJson(takeId)
-    })
-  )
+  await Promise.allSettled(repairs)
   return [...takesById.values()]
 }
