@@ -11,6 +11,7 @@ import {
 import { synthesizeVoice } from './synthesizeVoice'
 
 const OVERLOAD_AMPLITUDE = 2
+const VOICE_SOURCE = createClipSource(synthesizeVoice())
 
 function delaySource(source: SoundSource, blockCount: number): SoundSource {
   return {
@@ -25,7 +26,6 @@ function delaySource(source: SoundSource, blockCount: number): SoundSource {
 /** The sound around the phone, on a timeline of blocks that follows the wall clock. */
 export class Room {
   private readonly startTimeMs = performance.now()
-  private readonly voiceSource = createClipSource(synthesizeVoice())
   private fileSource = createToneSource(0)
   private skippedBlockCount = 0
 
@@ -47,7 +47,7 @@ export class Room {
   getSource({ sound, toneLevelDbfs }: World): SoundSource {
     switch (sound) {
       case 'voice':
-        return this.voiceSource
+        return VOICE_SOURCE
       case 'tone':
         return createToneSource(convertDbToGain(toneLevelDbfs))
       case 'quiet':
