@@ -81,7 +81,6 @@ export function startEngine(extraRoutes: InputRoute[] = []) {
       await waitUntil(() => getEvents(type).length >= count)
       return getEvents(type)
     },
-    waitForStream: (index: number) => waitUntil(() => backend.streams[index]),
   }
 }
 
