@@ -2,12 +2,7 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { describe, expect, it } from 'vitest'
 import { coreResultSchemas } from '../../../modules/audio-engine/src/coreCommands'
-import {
-  recordTake,
-  startEngine,
-  TAGS,
-  waitUntil,
-} from './support/startEngine'
+import { recordTake, startEngine, TAGS, waitUntil } from './support/startEngine'
 
 describe('the command table', () => {
   async function executeCommand(host, command: string, parameters: object) {

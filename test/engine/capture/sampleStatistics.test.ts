@@ -111,7 +111,8 @@ describe('clip detection', () => {
     const { engine, stream, waitForEvents } = await startTake()
     for (let clipCount = 1; clipCount <= 120; clipCount++) {
       stream.pushSamples(createOverloads([9500]))
-      if (clipCount % 20 === 0) await waitForEvents('takeProgress', 2 * clipCount)
+      if (clipCount % 20 === 0)
+        await waitForEvents('takeProgress', 2 * clipCount)
     }
     const snapshot = await engine.stopTake()
 

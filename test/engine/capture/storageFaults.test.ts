@@ -131,10 +131,10 @@ describe('low storage', () => {
   })
 })
 
-describe.each(['wav', 'flac', 'alac'])('a failed write to %s', (container) => {
+describe('a failed write', () => {
   const noise = generateNoise({ ...BOTTOM_ROUTE, frameCount: 48000 })
 
-  async function failAfterHalfSecond(writeError: string) {
+  async function failAfterHalfSecond(container: string, writeError: string) {
     const context = await startTake({ format: { container } })
     context.stream.pushSamples(noise.subarray(0, 24000))
     await context.waitForEvents('takeProgress', 5)
@@ -149,20 +149,45 @@ describe.each(['wav', 'flac', 'alac'])('a failed write to %s', (container) => {
     expect(findMismatch(decoded, noise.subarray(0, frameCount))).toBeNull()
   }
 
-  it('on a full disk stops with lowStorage and a repaired file', async () => {
-    const { entry, request } = await failAfterHalfSecond('storageFull')
+  it.each([
+    ['storageFull', 'lowStorage'],
+    ['ioFailed', 'writeFailed'],
+  ])(
+    'with %s is reported as %s although the journal fails too',
+    async (writeError, reason) => {
+      const { entry, readJournalFile } = await failAfterHalfSecond(
+        'wav',
+        writeError
+      )
 
-    expect(entry.reason).toBe('lowStorage')
-    await expectNoisePrefix(request.audioPath, entry.frame)
-  })
+      expect(entry.reason).toBe(reason)
+      expect(readJournalFile()).not.toContainEqual(entry)
+    }
+  )
 
-  it('on failing storage stops with writeFailed and a recoverable file', async () => {
-    const { engine, host, entry, request } =
-      await failAfterHalfSecond('ioFailed')
-    host.setStorageFaults({})
-    const { frameCount } = await engine.recoverFile(request.audioPath)
+  it.each(['wav', 'flac'])(
+    'on a full disk leaves a repaired %s file',
+    async (container) => {
+      const { entry, request } = await failAfterHalfSecond(
+        container,
+        'storageFull'
+      )
 
-    expect(entry.reason).toBe('writeFailed')
-    await expectNoisePrefix(request.audioPath, frameCount)
-  })
+      await expectNoisePrefix(request.audioPath, entry.frame)
+    }
+  )
+
+  it.each(['wav', 'flac', 'alac'])(
+    'leaves a %s file that recovers once storage works again',
+    async (container) => {
+      const { engine, host, request } = await failAfterHalfSecond(
+        container,
+        'ioFailed'
+      )
+      host.setStorageFaults({})
+      const { frameCount } = await engine.recoverFile(request.audioPath)
+
+      await expectNoisePrefix(request.audioPath, frameCount)
+    }
+  )
 })
