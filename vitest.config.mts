@@ -8,5 +8,6 @@ export default defineConfig({
   test: {
     include: ['{src,modules,dev,scripts,test}/**/*.test.ts'],
     testTimeout: 60_000,
+    hookTimeout: 60_000,
   },
 })

@@ -16,4 +16,7 @@ file(GLOB cli_sources CONFIGURE_DEPENDS cli/*.cpp)
 add_executable(engine-cli ${cli_sources})
 target_link_libraries(engine-cli PRIVATE baretake_ffmpeg_aac)
 
+add_executable(kill-at-write killAtWrite.cpp)
+target_link_libraries(kill-at-write PRIVATE baretake_ffmpeg_aac)
+
 add_subdirectory(host)
