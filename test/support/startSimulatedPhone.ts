@@ -1,20 +1,9 @@
 import { onTestFinished } from 'vitest'
-import { createNativeModules } from '../../dev/common/createNativeModules'
-import { createSimulatedServices } from '../../dev/common/createSimulatedServices'
 import type { World } from '../../dev/common/world'
-import type { SimulatedPhone } from '../../dev/phone/SimulatedPhone'
-import { createNativeClient } from '../../modules/audio-engine/src/createNativeClient'
+import { connectServices } from './connectServices'
 import { createTemporaryPhone } from './createTemporaryPhone'
 
-/**
- * The services of a new JavaScript runtime in the running app. Call it again after
- * `phone.forceClose()`: the calls of a killed app's services never settle.
- */
-export function connectServices(phone: SimulatedPhone) {
-  const { connection } = phone
-  const nativeClient = createNativeClient(createNativeModules(connection))
-  return createSimulatedServices(connection, nativeClient, ['en-GB'])
-}
+export { connectServices }
 
 /**
  * Starts a simulated phone that lasts until the current test ends. `services` holds every service
