@@ -54,6 +54,17 @@ describe('a stream that stops during a take', () => {
     expect((await waitForEntry('interrupted')).reason).toBe('inputLost')
     expect((await engine.getActiveTake()).state).toBe('interrupted')
   })
+
+  it('interrupts the take when each new stream stops before its first buffer', async () => {
+    const { engine, backend } = await startTake()
+    await waitUntil(async () => {
+      backend.streams.at(-1).sink.reportStreamStopped('dead object')
+      return (await engine.getActiveTake()).state !== 'recording'
+    })
+
+    const { journal } = await engine.getActiveTake()
+    expect(journal.at(-1).reason).toBe('inputLost')
+  })
 })
 
 describe('a stream that delivers no buffers', () => {

@@ -4,14 +4,10 @@ import { generateNoise } from '../support/signals'
 import {
   BACK_ROUTE,
   BOTTOM_ROUTE,
+  createInputRequest,
   USB_ROUTE,
 } from './support/ScriptedInputBackend'
-import {
-  createInputRequest,
-  startEngine,
-  startMetering,
-  waitUntil,
-} from './support/startEngine'
+import { startEngine, startMetering, waitUntil } from './support/startEngine'
 
 const BOTTOM_REQUEST = createInputRequest(BOTTOM_ROUTE)
 

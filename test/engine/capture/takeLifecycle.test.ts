@@ -2,9 +2,12 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { describe, expect, it } from 'vitest'
 import { listRuns } from './support/sampleRuns'
-import { BACK_ROUTE, BOTTOM_ROUTE } from './support/ScriptedInputBackend'
 import {
+  BACK_ROUTE,
+  BOTTOM_ROUTE,
   createInputRequest,
+} from './support/ScriptedInputBackend'
+import {
   prepareTake,
   recordTake,
   startEngine,

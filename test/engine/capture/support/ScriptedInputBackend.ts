@@ -46,6 +46,11 @@ export const EARBUDS_ROUTE: InputRoute = {
 
 const BUFFER_FRAME_COUNT = 1021
 
+export function createInputRequest(route: InputRoute): InputRequest {
+  const { portId, sampleRateHz, channels } = route
+  return { portId, sampleRateHz, channels, unprocessed: true }
+}
+
 export class ScriptedStream {
   isOpen = true
   readonly takeActiveCalls: boolean[] = []

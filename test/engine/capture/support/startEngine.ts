@@ -17,6 +17,7 @@ import { decodeWithSox } from '../../support/referenceTools'
 import {
   BACK_ROUTE,
   BOTTOM_ROUTE,
+  createInputRequest,
   ScriptedInputBackend,
 } from './ScriptedInputBackend'
 
@@ -37,11 +38,6 @@ type TakeOptions = {
 /** Resolves with the first truthy result of `getResult`. */
 export function waitUntil<Result>(getResult: () => Result | Promise<Result>) {
   return vi.waitUntil(getResult, { timeout: 30_000, interval: 5 })
-}
-
-export function createInputRequest(route: InputRoute) {
-  const { portId, sampleRateHz, channels } = route
-  return { portId, sampleRateHz, channels, unprocessed: true }
 }
 
 /** The real core behind the phones' adapter, which validates every reply and event. */
