@@ -64,17 +64,25 @@ export function encodeMessage(
 export function createMessageParser<Header>(
   onMessage: (header: Header, payload: Buffer) => void
 ) {
-  let unparsed: Buffer = Buffer.alloc(0)
+  let chunks: Buffer[] = []
+  let missingByteCount = 0
   return (chunk: Buffer): void => {
-    unparsed = Buffer.concat([unparsed, chunk])
+    chunks.push(chunk)
+    missingByteCount -= chunk.length
+    // Concatenating on every chunk would take quadratic time for a large message.
+    if (missingByteCount > 0) return
+
+    let unparsed = Buffer.concat(chunks)
     while (unparsed.length >= SIZES_BYTE_COUNT) {
       const headerEnd = SIZES_BYTE_COUNT + unparsed.readUInt32LE(0)
       const payloadEnd = headerEnd + unparsed.readUInt32LE(4)
-      if (unparsed.length < payloadEnd) return
+      missingByteCount = payloadEnd - unparsed.length
+      if (missingByteCount > 0) break
       const headerJson = unparsed.toString('utf8', SIZES_BYTE_COUNT, headerEnd)
       const payload = unparsed.subarray(headerEnd, payloadEnd)
       unparsed = unparsed.subarray(payloadEnd)
       onMessage(JSON.parse(headerJson), payload)
     }
+    chunks = [unparsed]
   }
 }
