@@ -12,6 +12,10 @@ namespace {
 constexpr int kFfmpegPrimingFrameCount = 1024;
 constexpr int kMaxPacketBitsPerChannel = 6144;
 
+// ffmpeg reads up to 4096 frames at a time, and its encoder holds back one packet.
+constexpr int kMaxBufferedFrameCount = 4096 + kAacFramesPerPacket;
+constexpr int kEncoderTimeoutMs = 3000;
+
 // ADTS headers delimit the packets in ffmpeg's input and output.
 constexpr size_t kAdtsHeaderSize = 7;
 constexpr size_t kMaxAdtsFrameSize = 8191;
@@ -58,12 +62,22 @@ class FfmpegAacEncoder : public AacEncoder {
   FfmpegAacEncoder(int sampleRateHz, int channels, int bitrateKbps)
       : process_(
             {"-f", "f32le", "-ar", std::to_string(sampleRateHz), "-ac", std::to_string(channels)},
-            {"-c:a", "aac", "-b:a", std::to_string(bitrateKbps) + "k", "-f", "adts"}) {}
+            {"-c:a", "aac", "-b:a", std::to_string(bitrateKbps) + "k", "-f", "adts"}),
+        channels_(channels) {}
 
   std::vector<AacPacket> encodeFrames(std::span<const float> interleavedSamples) override {
     const auto* bytes = reinterpret_cast<const uint8_t*>(interleavedSamples.data());
     process_.writeInput({bytes, interleavedSamples.size_bytes()}, output_);
-    return extractPackets(output_);
+    bufferedFrameCount_ += std::ssize(interleavedSamples) / channels_;
+
+    // A phone's encoder is synchronous, so wait for ffmpeg instead of queueing input for it.
+    std::vector<AacPacket> packets;
+    collectPackets(packets);
+    while (isSynchronous_ && bufferedFrameCount_ >= kMaxBufferedFrameCount) {
+      isSynchronous_ = process_.waitForOutput(output_, kEncoderTimeoutMs);
+      collectPackets(packets);
+    }
+    return packets;
   }
 
   std::vector<AacPacket> flushPackets() override {
@@ -74,7 +88,18 @@ class FfmpegAacEncoder : public AacEncoder {
   [[nodiscard]] int getPrimingFrameCount() const override { return kFfmpegPrimingFrameCount; }
 
  private:
+  void collectPackets(std::vector<AacPacket>& packets) {
+    for (AacPacket& packet : extractPackets(output_)) {
+      packets.push_back(std::move(packet));
+      bufferedFrameCount_ -= kAacFramesPerPacket;
+    }
+  }
+
   FfmpegProcess process_;
+  int channels_;
+  int64_t bufferedFrameCount_ = 0;
+  // Cleared by a timeout, so that an ffmpeg version that buffers more stalls capture only once.
+  bool isSynchronous_ = true;
   std::vector<uint8_t> output_;
 };
 

@@ -105,6 +105,10 @@ void FfmpegProcess::writeInput(std::span<const uint8_t> input, std::vector<uint8
   }
 }
 
+bool FfmpegProcess::waitForOutput(std::vector<uint8_t>& output, int timeoutMs) {
+  return waitForEvents(POLLIN, timeoutMs) && readAvailableOutput(output);
+}
+
 void FfmpegProcess::closeInput(std::vector<uint8_t>& output) {
   if (processId_ == 0) return;
   shutdown(socket_, SHUT_WR);
@@ -116,11 +120,12 @@ void FfmpegProcess::closeInput(std::vector<uint8_t>& output) {
   }
 }
 
-void FfmpegProcess::waitForEvents(short events) const {
+bool FfmpegProcess::waitForEvents(short events, int timeoutMs) const {
   pollfd request{.fd = socket_, .events = events, .revents = 0};
-  while (poll(&request, 1, -1) < 0) {
+  while (poll(&request, 1, timeoutMs) < 0) {
     if (errno != EINTR) throwSystemError("poll", errno);
   }
+  return request.revents != 0;
 }
 
 bool FfmpegProcess::readAvailableOutput(std::vector<uint8_t>& output) const {

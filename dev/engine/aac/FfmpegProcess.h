@@ -22,11 +22,15 @@ class FfmpegProcess {
   // Writes all of `input` and appends the bytes that are ready to `output`.
   void writeInput(std::span<const uint8_t> input, std::vector<uint8_t>& output);
 
+  // Appends the next bytes to `output`. Returns false when none arrive within `timeoutMs`.
+  bool waitForOutput(std::vector<uint8_t>& output, int timeoutMs);
+
   // Ends the input, appends the remaining bytes to `output` and waits for the process to exit.
   void closeInput(std::vector<uint8_t>& output);
 
  private:
-  void waitForEvents(short events) const;
+  // Returns false on timeout.
+  bool waitForEvents(short events, int timeoutMs = -1) const;
   // Returns false at the end of the output.
   bool readAvailableOutput(std::vector<uint8_t>& output) const;
   int waitForExit();
