@@ -8,6 +8,8 @@ import {
 } from './meterBallistics'
 
 const FIGURE_INTERVAL_MS = 250
+/** A live reading is removed after this long without levels, so a dead input shows none. */
+const STALE_TIMEOUT_MS = 1000
 
 type MeterState = {
   /** Changes 20 times a second. Bars subscribe to it outside React. Empty until measured. */
@@ -23,35 +25,56 @@ type MeterState = {
 export type Meter = StoreApi<MeterState>
 
 export function createMeter(): Meter {
+  let previousReadings: ChannelReading[] = []
   let measuredMs = 0
+  let staleTimer: ReturnType<typeof setTimeout> | null = null
 
-  function getPreviousReading(channel = SILENT_READING): ChannelReading {
-    return measuredMs === 0
-      ? { ...SILENT_READING, maxDb: channel.maxDb }
-      : channel
+  function cancelStaleTimer(): void {
+    if (staleTimer !== null) clearTimeout(staleTimer)
   }
 
-  return createStore<MeterState>()((set, get) => ({
-    channels: [],
-    figures: [],
+  function restartBallistics(): void {
+    cancelStaleTimer()
+    measuredMs = 0
+    previousReadings = previousReadings.map(({ maxDb }) => ({
+      ...SILENT_READING,
+      maxDb,
+    }))
+  }
 
-    addLevels(levels) {
-      const channels = levels.map((level, index) =>
-        advanceReading(getPreviousReading(get().channels[index]), level)
-      )
-      const areFiguresDue = measuredMs % FIGURE_INTERVAL_MS === 0
-      measuredMs += LEVEL_INTERVAL_MS
-      set(areFiguresDue ? { channels, figures: channels } : { channels })
-    },
-
-    holdReading() {
-      measuredMs = 0
-      set({ figures: get().channels })
-    },
-
-    clearReading() {
-      measuredMs = 0
+  return createStore<MeterState>()((set, get) => {
+    function removeReading(): void {
+      restartBallistics()
       set({ channels: [], figures: [] })
-    },
-  }))
+    }
+
+    return {
+      channels: [],
+      figures: [],
+
+      addLevels(levels) {
+        const channels = levels.map((level, index) =>
+          advanceReading(previousReadings[index] ?? SILENT_READING, level)
+        )
+        const areFiguresDue = measuredMs % FIGURE_INTERVAL_MS === 0
+        previousReadings = channels
+        measuredMs += LEVEL_INTERVAL_MS
+        if (areFiguresDue) {
+          cancelStaleTimer()
+          staleTimer = setTimeout(removeReading, STALE_TIMEOUT_MS)
+        }
+        set(areFiguresDue ? { channels, figures: channels } : { channels })
+      },
+
+      holdReading() {
+        restartBallistics()
+        set({ figures: get().channels })
+      },
+
+      clearReading() {
+        previousReadings = []
+        removeReading()
+      },
+    }
+  })
 }
