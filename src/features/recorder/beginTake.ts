@@ -1,3 +1,4 @@
+import uuid from 'react-native-uuid'
 import type { TakeSnapshot } from '@/types/engineEvent'
 import type { InputRoute } from '@/types/inputRoute'
 import { identifyRoute } from '../inputs/inputDevices'
@@ -20,27 +21,30 @@ export async function beginTake({
   const input = await inputs.reserveInput()
   const { route, format } = input
   const formatChanges = describeFormatChanges(t, input)
-  const library = takes.getState()
-  const take = await library.createRecordingTake({
-    format,
+  const setup = {
+    id: uuid.v4(),
+    sampleRateHz: format.sampleRateHz,
     measurementMode: input.choice.measurementMode,
     hasMicConflict: input.conflict === 'mic',
     initialInputId: identifyRoute(t, inputs.list.getState().inputs, route).id,
+  }
+  const firstEntry = { type: 'segment', frame: 0, route, gapMs: 0 } as const
+  const library = takes.getState()
+  const take = await library.createRecordingTake({
+    ...setup,
+    format,
+    segments: summarizeJournal(t, setup, [firstEntry], null).segments,
     notes: formatChanges.join('\n'),
   })
 
   try {
-    const firstEntry = { type: 'segment', frame: 0, route, gapMs: 0 } as const
     const snapshot = await services.audioEngine.startTake({
       streamId: input.streamId,
       audioPath: library.getAudioPath(take),
       journalPath: library.getJournalPath(take.id),
       format,
       monoSourceChannel: settings.getState().settings.monoSourceChannel,
-      tags: createFileTags(t, {
-        ...take,
-        ...summarizeJournal(t, take, [firstEntry], null),
-      }),
+      tags: createFileTags(t, take),
     })
     for (const message of formatChanges) {
       toasts.getState().showToast({ message, icon: 'info', isSilent: true })

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla'
-import type { EngineEvent, TakeSnapshot } from '@/types/engineEvent'
+import type { TakeSnapshot } from '@/types/engineEvent'
 import { createSerialQueue } from '@/utils/createSerialQueue'
 import { describeError } from '../describeError'
 import {
@@ -9,45 +9,16 @@ import {
   type ActiveTake,
 } from './activeTake'
 import { beginTake, reattachTake } from './beginTake'
-import { recoverTake, saveActiveTake } from './finishTake'
+import { saveActiveTake } from './finishTake'
+import { mergeFilePeaks } from './livePeaks'
 import type { RecorderDependencies } from './RecorderDependencies'
 import {
   getCaptureState,
   isCapturePhase,
   type RecorderPhase,
 } from './recorderPhase'
-
-/** A command that does not apply to the current phase does nothing, so double taps are safe. */
-export type RecorderState = {
-  phase: RecorderPhase
-  /** Null while idle or starting. */
-  take: ActiveTake | null
-  /** Set in the "saveFailed" phase. */
-  saveErrorMessage: string | null
-  lastSavedTakeId: string | null
-  /** The takes recovered at this launch. */
-  recoveredTakeIds: string[]
-  /** True from launch until every killed take has been tried. */
-  isRecovering: boolean
-  freeBytes: number | null
-
-  /** Reattaches to a running take once the stores have loaded. Commands wait for it. */
-  restoreRecorder(storesLoaded: Promise<unknown>): Promise<void>
-  recoverTakes(): Promise<void>
-  /** Prompts for the microphone and for notifications. A take starts only after both. */
-  requestPermissions(): Promise<void>
-  startTake(): Promise<void>
-  pauseTake(): Promise<void>
-  resumeTake(): Promise<void>
-  /** Also retries a failed save. */
-  stopTake(): Promise<void>
-  /** Leaves a take whose save failed to the next launch's recovery. */
-  postponeSave(): void
-  /** Catches up with the engine, which sends no progress in the background. */
-  refreshTake(): Promise<void>
-  refreshFreeSpace(): Promise<void>
-  handleEngineEvent(event: EngineEvent): void
-}
+import type { RecorderState } from './RecorderState'
+import { recoverTake } from './recoverTake'
 
 export function createRecorderStore(dependencies: RecorderDependencies) {
   const { services, t, toasts, takes, inputs } = dependencies
@@ -147,6 +118,7 @@ export function createRecorderStore(dependencies: RecorderDependencies) {
           if (!snapshot) return inputs.releaseInput()
           publishTake(reattachTake(dependencies, snapshot))
           await get().refreshTake()
+          void get().refreshPeaks()
         }),
 
       async recoverTakes() {
@@ -212,6 +184,20 @@ export function createRecorderStore(dependencies: RecorderDependencies) {
 
       async refreshTake() {
         if (get().take) publishSnapshot(await audioEngine.getActiveTake())
+      },
+
+      async refreshPeaks() {
+        const library = takes.getState()
+        const stored = library.takes.find(({ id }) => id === get().take?.id)
+        if (!stored) return
+        // An unfinished M4A file cannot be read, so its outline stays incomplete.
+        const filePeaks = await audioEngine
+          .readPeaks(library.getAudioPath(stored))
+          .catch(() => [])
+        const { take } = get()
+        if (take?.id !== stored.id) return
+        const peaks = mergeFilePeaks(take.peaks, filePeaks, take.frameCount)
+        set({ take: { ...take, peaks } })
       },
 
       async refreshFreeSpace() {

@@ -1,18 +1,17 @@
-import { hasErrorCode } from '@/services/EngineError'
 import type { TakeSnapshot } from '@/types/engineEvent'
 import type { Take } from '@/types/take'
 import { convertFramesToMs } from '@/utils/frameTime'
 import { createFileTags } from '../takes/createFileTags'
 import { appendNoteLines, createNoteLines } from '../takes/noteLines'
 import type { ActiveTake } from './activeTake'
-import { parseJournal, summarizeJournal } from './journal'
+import { summarizeJournal } from './journal'
 import type { RecorderDependencies } from './RecorderDependencies'
 
 type Outcome = Pick<TakeSnapshot, 'journal' | 'frameCount' | 'fileSizeBytes'> &
   Partial<Pick<TakeSnapshot, 'statistics'>>
 
 /** The commit point of a take. Until this one write, the next launch recovers it. */
-function storeOutcome(
+export function storeOutcome(
   { t, takes }: RecorderDependencies,
   takeId: string,
   status: 'complete' | 'recovered',
@@ -20,23 +19,29 @@ function storeOutcome(
 ): Promise<Take> {
   return takes.getState().updateTake(takeId, (take) => {
     const summary = summarizeJournal(t, take, journal, frameCount)
+    const durationMs = convertFramesToMs(frameCount, take.sampleRateHz)
+    // Without a journal, the segment stored at Record still names the mic.
+    const segments =
+      summary.segments.length > 0
+        ? summary.segments
+        : take.segments.map((segment) => ({ ...segment, endMs: durationMs }))
+    const noteLines = createNoteLines(t, { ...take, ...summary })
     return {
-      ...summary,
       status,
       frameCount,
       fileSizeBytes,
-      durationMs: convertFramesToMs(frameCount, take.sampleRateHz),
+      durationMs,
+      segments,
+      events: summary.events,
       statistics: statistics ?? summary.statistics,
-      notes: appendNoteLines(
-        take.notes,
-        createNoteLines(t, { ...take, ...summary })
-      ),
+      initialInputId: segments[0]?.inputId ?? take.initialInputId,
+      notes: appendNoteLines(take.notes, noteLines),
     }
   })
 }
 
 /** Never rejects: the JSON already holds every fact, and the next launch removes a stray journal. */
-async function tagAudioAndRemoveJournal(
+export async function tagAudioAndRemoveJournal(
   { services, t, takes }: RecorderDependencies,
   take: Take
 ): Promise<void> {
@@ -90,44 +95,4 @@ export async function saveActiveTake(
   void tagAudioAndRemoveJournal(dependencies, take).then(() =>
     takes.getState().nameTakeByStreet(take.id)
   )
-}
-
-/** Finalizes a killed take, and returns whether it had audio. Rejects if it cannot be read. */
-export async function recoverTake(
-  dependencies: RecorderDependencies,
-  take: Take
-): Promise<boolean> {
-  const { audioEngine, fileStore } = dependencies.services
-  const library = dependencies.takes.getState()
-  const [journalText] = await fileStore.readTextFiles([
-    library.getJournalPath(take.id),
-  ])
-  const journal = parseJournal(journalText ?? '')
-  const info = await audioEngine
-    .recoverFile(library.getAudioPath(take))
-    .catch((error) => {
-      if (hasErrorCode(error, 'fileNotFound')) return null
-      throw error
-    })
-
-  if (info) {
-    const recovered = await storeOutcome(dependencies, take.id, 'recovered', {
-      ...info,
-      journal,
-    })
-    await tagAudioAndRemoveJournal(dependencies, recovered)
-  } else if (journal.length === 0) {
-    // The app was killed before the engine created the audio file.
-    await library.discardTake(take.id)
-  } else {
-    // The file was moved from outside. The library marks the row, and lists a renamed file.
-    const frameCount = journal.at(-1)?.frame ?? 0
-    await storeOutcome(dependencies, take.id, 'recovered', {
-      journal,
-      frameCount,
-      fileSizeBytes: 0,
-    })
-    await library.refreshTakes()
-  }
-  return info !== null
 }

@@ -38,3 +38,16 @@ export function addLivePeak(
   buckets[index] = peak
   return { ...peaks, buckets }
 }
+
+/** `filePeaks` are spread evenly over `frameCount` frames. */
+export function mergeFilePeaks(
+  peaks: LivePeaks,
+  filePeaks: number[],
+  frameCount: number
+): LivePeaks {
+  return filePeaks.reduce(
+    (merged, peak, index) =>
+      addLivePeak(merged, ((index + 1) * frameCount) / filePeaks.length, peak),
+    peaks
+  )
+}

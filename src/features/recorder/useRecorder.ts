@@ -5,7 +5,7 @@ import { getRequestedFormat } from '../inputs/inputPlans'
 import { useInputList, useTakeInput } from '../inputs/useInputs'
 import { useSettings } from '../settings/useSettings'
 import { useStores } from '../StoresContext'
-import type { RecorderState } from './createRecorderStore'
+import type { RecorderState } from './RecorderState'
 import { selectIsTakeActive } from './recorderPhase'
 
 /** The take changes ten times a second, so select no more than the component shows. */

@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next'
 import { formatAudioFormat } from '@/i18n/formatAudioFormat'
+import { joinFacts } from '@/i18n/joinFacts'
 import type { NotificationContent } from '@/services/Notifier'
 import type { FeatureDependencies } from '../FeatureDependencies'
-import type { RecorderState, RecorderStore } from './createRecorderStore'
+import type { RecorderStore } from './createRecorderStore'
 import { LOW_SPACE_BYTES, MIN_FREE_BYTES } from './freeSpace'
 import { getCaptureState, isCapturePhase } from './recorderPhase'
+import type { RecorderState } from './RecorderState'
 import { describeLowSpace, listNewAlerts, type TakeAlert } from './takeAlerts'
 
 const BACKGROUND_REFRESH_INTERVAL_MS = 5000
@@ -18,14 +20,14 @@ function describeTakeStatus(
   const minutes = take
     ? Math.floor(take.frameCount / take.sampleRateHz / 60)
     : 0
-  const facts = [
-    take?.segments.at(-1)?.inputName,
-    take && formatAudioFormat(t, take.format),
-    minutes > 0 && t('recorder.minutes', { minutes }),
-  ]
+  const body = joinFacts(
+    take?.segments.at(-1)?.inputName ?? false,
+    take !== null && formatAudioFormat(t, take.format),
+    minutes > 0 && t('recorder.minutes', { minutes })
+  )
   return {
     title: t(`recorder.phases.${phase}`),
-    body: facts.filter(Boolean).join(' • '),
+    body,
     channelName: t('recorder.channels.status'),
   }
 }
@@ -39,7 +41,7 @@ export function watchRecorder(
   recorder: RecorderStore
 ): () => void {
   const { audioEngine, clock, device, notifier } = services
-  const { handleEngineEvent, refreshTake, refreshFreeSpace } =
+  const { handleEngineEvent, refreshTake, refreshPeaks, refreshFreeSpace } =
     recorder.getState()
   let shownStatusJson = JSON.stringify(null)
   let lowSpaceTakeId: string | null = null
@@ -108,7 +110,7 @@ export function watchRecorder(
   const listenerRemovers = [
     audioEngine.addEventListener(handleEngineEvent),
     device.addForegroundListener((isInForeground) => {
-      if (isInForeground) void refreshStatus()
+      if (isInForeground) void refreshStatus().then(refreshPeaks)
     }),
     recorder.subscribe((state, previous) => {
       if (state.phase !== previous.phase) handlePhaseChange(state)

@@ -23,9 +23,7 @@ export type NewTakeOptions = {
   format: AudioFormat
   measurementMode: boolean
   initialInputId: string
-  hasMicConflict?: boolean
-  notes?: string
-}
+} & Partial<Pick<Take, 'id' | 'hasMicConflict' | 'notes' | 'segments'>>
 
 /** The name and the file path change together, through renameTake. */
 export type TakeChanges = Partial<
@@ -133,7 +131,7 @@ export function createTakesStore(
       getStagingPath: (takeId) =>
         library.directory.getSidecarPath(takeId, 'staged'),
 
-      createRecordingTake: (options) =>
+      createRecordingTake: ({ format: audioFormat, ...fields }) =>
         enqueueMutation(() => {
           const now = services.clock.getCurrentDate()
           const timestamp = format(now, 'yyyy-MM-dd HH.mm')
@@ -146,20 +144,17 @@ export function createTakesStore(
           )
           return library.saveTake(
             createTake({
-              ...options.format,
+              ...audioFormat,
               id: uuid.v4(),
               name,
               createdAt: formatTimestamp(now),
               filePath: createUniqueFileName(
                 name,
-                options.format.container,
+                audioFormat.container,
                 usedFileNames
               ),
               status: 'recording',
-              measurementMode: options.measurementMode,
-              initialInputId: options.initialInputId,
-              hasMicConflict: options.hasMicConflict ?? false,
-              notes: options.notes ?? '',
+              ...fields,
             })
           )
         }),

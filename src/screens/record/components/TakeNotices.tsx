@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useTakeInput } from '@/features/inputs/useInputs'
-import type { RecorderState } from '@/features/recorder/createRecorderStore'
+import type { RecorderState } from '@/features/recorder/RecorderState'
 import { capitalizeLabel } from '@/features/recorder/takeAlerts'
 import { useRecorder } from '@/features/recorder/useRecorder'
 import { Notice } from './Notice'
