@@ -24,11 +24,10 @@ export function MicPickerScreen() {
   const { t } = useTranslation()
   const list = useInputList()
   const { settings } = useSettings()
-  const scope = useComparison((state) => state.scope)
   const setScope = useComparison((state) => state.setScope)
   const needsProcessing = useComparison((state) => state.needsProcessing)
-  const isOneAtATime = useComparison(
-    (state) => planComparison(list, settings, state).isOneAtATime
+  const scope = useComparison(
+    (state) => planComparison(list, settings, state).scope
   )
   useInputConsumer('picker', useIsFocused())
 
@@ -52,11 +51,9 @@ export function MicPickerScreen() {
   return (
     <Sheet
       title={t('inputs.title')}
-      subtitle={t(
-        isOneAtATime ? 'inputs.subtitleInTurn' : 'inputs.subtitleTogether'
-      )}
+      subtitle={t(scope ? 'inputs.subtitleInTurn' : 'inputs.subtitleTogether')}
     >
-      {isOneAtATime && (
+      {scope && (
         <View style={styles.group}>
           <SegmentedControl
             accessibleName={t('inputs.scope')}

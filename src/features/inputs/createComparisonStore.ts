@@ -22,8 +22,8 @@ type ComparisonResults = {
 }
 
 export type ComparisonState = ComparisonResults & {
-  /** Applies where the phone hears one mic at a time. */
-  scope: ComparisonScope
+  /** Applies where the phone hears one mic at a time. Null until the user chooses. */
+  scope: ComparisonScope | null
   setScope(scope: ComparisonScope): void
   getMeter(inputId: string): Meter
   setStatus(inputId: string, status: RowStatus): void
@@ -52,7 +52,7 @@ export function createComparisonStore() {
 
   return createStore<ComparisonState>()((set, get) => ({
     ...NO_RESULTS,
-    scope: 'all',
+    scope: null,
     setScope: (scope) => set({ scope }),
     getMeter,
 

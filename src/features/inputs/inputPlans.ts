@@ -2,7 +2,7 @@ import type { AudioFormat } from '@/types/audioFormat'
 import type { Settings } from '@/types/settings'
 import { createAudioFormat } from '../formats/createAudioFormat'
 import { getDefaultFormatOptions } from '../settings/getDefaultFormatOptions'
-import type { ComparisonState } from './createComparisonStore'
+import type { ComparisonScope, ComparisonState } from './createComparisonStore'
 import type { InputListState } from './createInputListStore'
 import { findEffectiveInput, type InputDevice } from './inputDevices'
 import type { InputChoice } from './negotiateInput'
@@ -10,8 +10,8 @@ import type { InputChoice } from './negotiateInput'
 export type ComparisonPlan = {
   inputs: InputDevice[]
   maxOpenStreams: number
-  /** The phone cannot hear all of its inputs at once. */
-  isOneAtATime: boolean
+  /** Null when the phone hears all of its inputs at once. */
+  scope: ComparisonScope | null
   /** The input that would be recorded in stereo, if any. */
   stereoInputId: string | null
   isUnprocessed: boolean
@@ -55,12 +55,14 @@ export function planComparison(
   const selected = findEffectiveInput(list.inputs, settings.selectedInputId)
   const inputs = list.inputs.filter((input) => canMeterInput(input, selected))
   const maxOpenStreams = comparison.hasSharedStreams ? 1 : list.maxOpenStreams
-  const isOneAtATime = inputs.length > maxOpenStreams
-  const isSelectedOnly = isOneAtATime && comparison.scope === 'selected'
+  // Each switch to or from Bluetooth takes seconds, so it is visited in turn only on request.
+  const defaultScope = selected?.type === 'bluetooth' ? 'selected' : 'all'
+  const scope =
+    inputs.length > maxOpenStreams ? (comparison.scope ?? defaultScope) : null
   return {
-    inputs: selected && isSelectedOnly ? [selected] : inputs,
+    inputs: selected && scope === 'selected' ? [selected] : inputs,
     maxOpenStreams,
-    isOneAtATime,
+    scope,
     stereoInputId:
       settings.preferStereo && selected?.supportsStereo ? selected.id : null,
     isUnprocessed: !comparison.needsProcessing,

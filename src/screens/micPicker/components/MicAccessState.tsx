@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { useInputList } from '@/features/inputs/useInputs'
@@ -21,6 +22,7 @@ export function MicAccessState() {
           <Button
             label={t('inputs.access.askAction')}
             onPress={requestPermission}
+            style={styles.action}
           />
         }
       />
@@ -36,6 +38,7 @@ export function MicAccessState() {
           <Button
             label={t('common.openSettings')}
             onPress={() => device.openAppSettings()}
+            style={styles.action}
           />
         }
       />
@@ -46,7 +49,17 @@ export function MicAccessState() {
       icon="mic-off"
       title={t('inputs.access.emptyTitle')}
       message={errorMessage ?? t('inputs.access.emptyMessage')}
-      action={<Button label={t('common.tryAgain')} onPress={refreshInputs} />}
+      action={
+        <Button
+          label={t('common.tryAgain')}
+          onPress={refreshInputs}
+          style={styles.action}
+        />
+      }
     />
   )
 }
+
+const styles = StyleSheet.create({
+  action: { minWidth: 180 },
+})

@@ -9,6 +9,7 @@ import { identifyRoute, type InputDevice } from '@/features/inputs/inputDevices'
 import { useComparison, useInputList } from '@/features/inputs/useInputs'
 import { useSettings } from '@/features/settings/useSettings'
 import { formatSampleRate } from '@/i18n/formatSampleRate'
+import { joinFacts } from '@/i18n/joinFacts'
 import type { InputPort } from '@/types/inputRoute'
 import { MicChannelOptions } from './MicChannelOptions'
 import {
@@ -115,7 +116,7 @@ export function MicRow({ input, isSelected, canMeter }: MicRowProps) {
                 color={isLoudest ? 'brand' : 'muted'}
                 style={styles.facts}
               >
-                {facts.join(' • ')}
+                {joinFacts(...facts)}
               </Typography>
               {hasMeter && <RmsFigure meter={meter} status={status} />}
             </View>

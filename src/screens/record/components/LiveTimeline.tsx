@@ -1,5 +1,7 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
 import {
   convertAmplitudeToDb,
   getMeterPosition,
@@ -10,6 +12,9 @@ import {
   WAVEFORM_BAR_COUNT,
 } from '@/components/waveform/waveformBars'
 import { useRecorder } from '@/features/recorder/useRecorder'
+import { describeTimeline, isIncident } from '@/features/takes/describeTimeline'
+
+const MAX_WAVEFORM_HEIGHT = 150
 
 /** Scaled by the highest level, so that a quiet room does not fill the height. */
 function createBarHeights(buckets: number[]): number[] {
@@ -17,11 +22,29 @@ function createBarHeights(buckets: number[]): number[] {
   return convertPeaksToBarHeights(buckets).map((height) => height * scale)
 }
 
-/** The whole take so far, with a red marker at each change of input. It takes the spare height. */
+function useIncidentFrames(): number[] {
+  const { t } = useTranslation()
+  const source = useRecorder(
+    useShallow(
+      ({ take }) =>
+        take && {
+          segments: take.segments,
+          events: take.events,
+          sampleRateHz: take.sampleRateHz,
+        }
+    )
+  )
+  return useMemo(() => {
+    const entries = source ? describeTimeline(t, source) : []
+    return entries.filter(isIncident).map(({ frame }) => frame)
+  }, [t, source])
+}
+
+/** The whole take so far, with a red marker at each switch or fault. It takes the spare height. */
 export function LiveTimeline() {
   const [height, setHeight] = useState(0)
   const peaks = useRecorder(({ take }) => take?.peaks)
-  const segments = useRecorder(({ take }) => take?.segments)
+  const incidentFrames = useIncidentFrames()
   const isRecording = useRecorder(({ phase }) => phase === 'recording')
 
   const bucketCount = Math.max(WAVEFORM_BAR_COUNT, peaks?.buckets.length ?? 0)
@@ -30,9 +53,9 @@ export function LiveTimeline() {
     (_, index) => peaks?.buckets[index] ?? 0
   )
   const shownFrameCount = bucketCount * (peaks?.framesPerBucket ?? 1)
-  const markerPositions = segments
-    ?.slice(1)
-    .map(({ startFrame }) => Math.min(1, startFrame / shownFrameCount))
+  const markerPositions = incidentFrames.map((frame) =>
+    Math.min(1, frame / shownFrameCount)
+  )
 
   return (
     <View
@@ -40,10 +63,10 @@ export function LiveTimeline() {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={styles.timeline}
     >
-      <View style={StyleSheet.absoluteFill}>
+      <View style={[StyleSheet.absoluteFill, styles.centered]}>
         <Waveform
           barHeights={createBarHeights(buckets)}
-          height={height}
+          height={Math.min(height, MAX_WAVEFORM_HEIGHT)}
           markerPositions={markerPositions}
           color={isRecording ? 'muted' : 'idle'}
         />
@@ -53,5 +76,6 @@ export function LiveTimeline() {
 }
 
 const styles = StyleSheet.create({
-  timeline: { flexGrow: 1, minHeight: 40, maxHeight: 120 },
+  timeline: { flexGrow: 1, minHeight: 40 },
+  centered: { justifyContent: 'center' },
 })

@@ -12,16 +12,18 @@ type SourceButtonProps = {
   value: string
   actionName: string
   isLocked: boolean
+  isOutlined: boolean
   onPress: () => void
   icon?: IconName
   style?: StyleProp<ViewStyle>
 }
 
-/** A locked button loses its chevrons but does not fade, since its value describes the take. */
+/** A locked button does not fade, since its value describes the take. */
 export function SourceButton({
   value,
   actionName,
   isLocked,
+  isOutlined,
   onPress,
   icon,
   style,
@@ -33,13 +35,20 @@ export function SourceButton({
       aria-label={`${actionName} ${value}`}
       disabled={isLocked}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.button, style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.button,
+        isOutlined && styles.outlined,
+        style,
+        pressed && styles.pressed,
+      ]}
     >
       {icon && <Icon name={icon} size={17} color="brand" />}
-      <Typography variant="label" style={styles.value}>
+      <Typography variant="label" numberOfLines={2} style={styles.value}>
         {value}
       </Typography>
-      {!isLocked && <Icon name="chevrons-up-down" size={14} color="muted" />}
+      {!isLocked && !isOutlined && (
+        <Icon name="chevrons-up-down" size={14} color="muted" />
+      )}
     </Pressable>
   )
 }
@@ -50,10 +59,16 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.control,
+  },
+  outlined: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
   },
   pressed: { backgroundColor: colors.wash },
   value: { flexShrink: 1 },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { createThemedStyles, spacing } from '@/components/theme'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { spacing } from '@/components/theme'
 import { useCurrentMicName } from '@/features/inputs/useInputs'
 import {
   useCurrentFormat,
@@ -10,6 +10,9 @@ import {
 import { formatAudioFormat } from '@/i18n/formatAudioFormat'
 import { SourceButton } from './SourceButton'
 
+/** A long name wraps inside its button. With less room than this, the format moves below. */
+const MIN_MIC_WIDTH = 110
+
 /** The mic and the format, each opening its sheet. Outlined on the Record screen. */
 export function SourceButtons({
   isOutlined = false,
@@ -17,7 +20,7 @@ export function SourceButtons({
   isOutlined?: boolean
 }) {
   const { t } = useTranslation()
-  const styles = useStyles()
+  const { fontScale } = useWindowDimensions()
   const navigation = useNavigation()
   const isLocked = useIsTakeActive()
   const micName = useCurrentMicName()
@@ -30,25 +33,21 @@ export function SourceButtons({
         actionName={t('inputs.choose')}
         isLocked={isLocked}
         onPress={() => navigation.navigate('MicPicker')}
-        style={isOutlined && styles.outlined}
+        isOutlined={isOutlined}
+        style={{ flexGrow: 1, flexBasis: MIN_MIC_WIDTH * fontScale }}
       />
       <SourceButton
         value={formatAudioFormat(t, format)}
         actionName={t('recorder.chooseFormat')}
         isLocked={isLocked}
         onPress={() => navigation.navigate('FormatPicker')}
-        style={isOutlined && styles.outlined}
+        isOutlined={isOutlined}
       />
     </View>
   )
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   outlinedRow: { gap: spacing.sm },
-  outlined: { flexGrow: 1, borderWidth: 1, borderColor: colors.line },
-}))
+})
