@@ -28,7 +28,7 @@ export type Signal = BufferFormat & {
 }
 
 /** The level at `micId` relative to the level at the mic that the sound is next to. */
-function getMicGainDb(micId: MicId, soundPosition: MicId): number {
+export function getMicGainDb(micId: MicId, soundPosition: MicId): number {
   return -Math.abs(MIC_POSITIONS_DB[micId] - MIC_POSITIONS_DB[soundPosition])
 }
 
