@@ -4,10 +4,10 @@ import { createInterface } from 'node:readline'
 
 const READY_LINE_PATTERN = /^Baretake preview: (\S+)$/
 
-/** Runs `npm run dev` on a free port. */
-export async function startDevServer(documentsDirectory: string) {
+/** Runs `npm run dev` on `port`, or on a free one. */
+export async function startDevServer(documentsDirectory: string, port = '0') {
   const child = spawn('npm', ['run', 'dev'], {
-    env: { ...process.env, PORT: '0', BARETAKE_DOCUMENTS: documentsDirectory },
+    env: { ...process.env, PORT: port, BARETAKE_DOCUMENTS: documentsDirectory },
     stdio: ['ignore', 'pipe', 'inherit'],
     detached: true,
   })
