@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native'
 import { ListSeparator } from '@/components/ListSeparator'
@@ -24,6 +24,11 @@ export function RecordingsScreen() {
     isFavouritesOnly
   )
   const missingTakeIds = useTakes((state) => state.missingTakeIds)
+  const listRef = useRef<FlatList<Take>>(null)
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [query, isFavouritesOnly])
 
   const renderTake = useCallback<ListRenderItem<Take>>(
     ({ item }) => (
@@ -55,6 +60,7 @@ export function RecordingsScreen() {
         />
       )}
       <FlatList
+        ref={listRef}
         data={matchingTakes}
         renderItem={renderTake}
         ItemSeparatorComponent={ListSeparator}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { ActionCard } from '@/components/ActionCard'
 import { Button } from '@/components/Button'
-import { ButtonRow, halfWidthStyle } from '@/components/ButtonRow'
+import { ButtonRow } from '@/components/ButtonRow'
 import { JobProgress } from '@/components/JobProgress'
 import {
   isJobActive,
@@ -25,7 +26,7 @@ export function ExportActionCard({
     isDisabled: isJobActive(job),
     isBusy: job?.state === 'delivering' && job.destination === destination,
     onPress: () => onExport(destination),
-    style: halfWidthStyle,
+    style: styles.button,
   })
   return (
     <ActionCard>
@@ -52,3 +53,7 @@ export function ExportActionCard({
     </ActionCard>
   )
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, maxWidth: '100%' },
+})

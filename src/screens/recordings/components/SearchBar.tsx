@@ -34,7 +34,9 @@ export function SearchBar({
   return (
     <View style={styles.bar}>
       <View style={styles.field}>
-        <Icon name="search" size={18} color="muted" />
+        <View style={styles.searchIcon}>
+          <Icon name="search" size={18} color="muted" />
+        </View>
         <TextInput
           role="searchbox"
           aria-label={t('library.list.search')}
@@ -48,12 +50,13 @@ export function SearchBar({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onChangeText={onChangeQuery}
           onFocus={onFocus}
-          style={styles.input}
+          style={[styles.input, query !== '' && styles.inputWithClearButton]}
         />
         {query !== '' && (
           <IconButton
             accessibleName={t('library.list.clearSearch')}
             onPress={() => onChangeQuery('')}
+            style={styles.clearButton}
           >
             <Icon name="x" size={18} color="muted" />
           </IconButton>
@@ -87,7 +90,6 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.md,
     borderRadius: radii.field,
     backgroundColor: colors.wash,
   },
@@ -95,12 +97,15 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.sm,
+    paddingLeft: 38,
     borderRadius: radii.field,
     color: colors.ink,
     fontFamily: fonts.regular,
     fontSize: 15,
   },
+  inputWithClearButton: { paddingRight: MIN_TOUCH_SIZE },
+  searchIcon: { position: 'absolute', left: spacing.md },
+  clearButton: { position: 'absolute', right: 0 },
   filter: {
     width: MIN_TOUCH_SIZE,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { ActionCard } from '@/components/ActionCard'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
@@ -8,12 +8,17 @@ import { useTakeActions } from '@/features/takes/useTakeActions'
 import { getStepFrameCount } from '@/features/trim/trimRange'
 import type { Take } from '@/types/take'
 
+/** Below this width, in unscaled points, the three buttons fit on one line only without icons. */
+const MIN_WIDTH_FOR_ICONS = 340
+
 type TakeActionCardProps = { take: Take; isFileMissing: boolean }
 
 export function TakeActionCard({ take, isFileMissing }: TakeActionCardProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { deleteTake, removeMissingTake } = useTakeActions()
+  const { width, fontScale } = useWindowDimensions()
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS
 
   async function handleDelete() {
     const hasSucceeded = await (isFileMissing
@@ -39,13 +44,13 @@ export function TakeActionCard({ take, isFileMissing }: TakeActionCardProps) {
       <ButtonRow>
         <Button
           label={t('library.export.title')}
-          icon="share"
+          icon={hasIcons ? 'share' : undefined}
           onPress={() => navigation.navigate('Export', { takeId: take.id })}
           style={styles.wide}
         />
         <Button
           label={t('library.trim.title')}
-          icon="scissors"
+          icon={hasIcons ? 'scissors' : undefined}
           variant="brandTint"
           isDisabled={take.frameCount <= getStepFrameCount(take)}
           onPress={() => navigation.navigate('Trim', { takeId: take.id })}
