@@ -90,6 +90,34 @@ test('Delete Now spares an untagged file that replaced another of the same size'
   expect(existsSync(getPath('Cats.wav'))).toBe(true)
 })
 
+test('Delete Now removes an untagged file whose time changed before it was deleted', async () => {
+  const { take, launchApp, listFileNames } = await startLibrary({
+    untaggedModifiedAtMs: 1000,
+  })
+  const { getLibrary } = await launchApp()
+  await getLibrary().deleteTake(take.id)
+  await getLibrary().discardTake(take.id)
+  expect(listFileNames()).toEqual([])
+})
+
+test.each(['wav', 'flac', 'alac', 'aac'])(
+  'Delete Now recognizes the file of a recorded %s take',
+  async (defaultContainer) => {
+    const { phone, launchApp, listFileNames } = await startLibrary()
+    const { recorder, settings, getLibrary } = await launchApp()
+    await settings.getState().updateSettings({ defaultContainer })
+    await recorder.getState().startTake()
+    await phone.fastForward(1000)
+    await recorder.getState().stopTake()
+    const { id, filePath } = getLibrary().takes.find(
+      (take) => take.id === recorder.getState().lastSavedTakeId
+    )
+    await getLibrary().deleteTake(id)
+    await getLibrary().discardTake(id)
+    expect(listFileNames()).not.toContain(filePath)
+  }
+)
+
 test('the file of a deleted take, renamed outside, outlives the purge as a new take', async () => {
   const { audioPath, getPath, getLibrary, refreshAfterDays } =
     await startWithDeletedTake()

@@ -155,6 +155,27 @@ test('audio from another program keeps its row when renamed outside', async () =
   ).toMatchObject([{ name: 'Cats', filePath: 'Dogs.wav' }])
 })
 
+test('audio from another program keeps its row when edited in place', async () => {
+  const { getPath, launchApp } = await startLibrary()
+  await writeForeignAudio(getPath('Cats.wav'))
+  const { getLibrary } = await launchApp()
+  await writeForeignAudio(getPath('Cats.wav'), 2)
+  await getLibrary().refreshTakes()
+  expect(
+    getLibrary().takes.filter(({ name }) => name === 'Cats')
+  ).toMatchObject([{ channels: 2 }])
+})
+
+test('other audio under the name of a recorded take does not inherit its mics', async () => {
+  const { take, audioPath, launchApp } = await startLibrary()
+  await writeForeignAudio(audioPath)
+  const { takes, missingTakeIds } = (await launchApp()).getLibrary()
+  expect([...missingTakeIds]).toEqual([take.id])
+  expect(takes.filter(({ id }) => id !== take.id)).toMatchObject([
+    { filePath: 'Take.wav', segments: [] },
+  ])
+})
+
 test('three-channel audio is skipped with its cause', async () => {
   const { getPath, launchApp } = await startLibrary()
   await writeForeignAudio(getPath('Surround.wav'), 3)
@@ -199,3 +220,12 @@ test.each([
     expect(readFileSync(getPath(preservedName))).toEqual(damagedBytes)
   }
 )
+
+test('the user is told about an unreadable JSON', async () => {
+  const { jsonPath, launchApp } = await startLibrary()
+  writeFileSync(jsonPath, '')
+  const { toasts } = await launchApp()
+  expect(toasts.getState().toasts[0].message).toContain(
+    'details of 1 recording could not be read'
+  )
+})

@@ -37,14 +37,18 @@ export class TakeLibrary {
     return this.openDirectory
   }
 
-  async scanDirectory(): Promise<void> {
+  async scanDirectory(): Promise<{ unreadableCount: number }> {
     const { fileStore } = this.services
     this.openDirectory ??= new TakeDirectory(
       this.services,
       (await fileStore.getDirectories()).recordings
     )
     const files = await this.directory.listFiles()
-    const takes = await readStoredTakes(this.directory, files, this.takes)
+    const { takes, unreadableCount } = await readStoredTakes(
+      this.directory,
+      files,
+      this.takes
+    )
     if (takes !== this.takes) this.setTakes(sortNewestFirst(takes))
     // After the first scan, a staged file may belong to a trim in progress.
     if (!this.lastScan) {
@@ -55,6 +59,7 @@ export class TakeLibrary {
       )
     }
     this.lastScan = { files, takes }
+    return { unreadableCount }
   }
 
   findTake(takeId: string): Take | undefined {

@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format'
 import uuid from 'react-native-uuid'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { AudioFormat } from '@/types/audioFormat'
-import { takeNameSchema, takeSchema, type Take } from '@/types/take'
+import { takeNameSchema, takeSchema } from '@/types/take'
 import { createSerialQueue } from '@/utils/createSerialQueue'
 import type { FeatureDependencies } from '../FeatureDependencies'
 import type { SettingsState } from '../settings/createSettingsStore'
@@ -13,73 +12,17 @@ import {
   createUniqueFileName,
   createUniqueTakeName,
 } from './naming/uniqueNames'
-import { reconcileDirectory, type Reconciliation } from './reconcileDirectory'
+import { reconcileDirectory } from './reconcileDirectory'
 import { saveRenamedTake } from './saveRenamedTake'
 import { addStagedTake, replaceWithStagedAudio } from './stagedAudio'
 import { getRestoredTake, markTakeDeleted, removeTakes } from './takeDeletion'
 import { TakeLibrary } from './TakeLibrary'
-
-export type NewTakeOptions = {
-  format: AudioFormat
-  measurementMode: boolean
-  initialInputId: string
-} & Partial<Pick<Take, 'id' | 'hasMicConflict' | 'notes' | 'segments'>>
-
-/** The name and the file path change together, through renameTake. */
-export type TakeChanges = Partial<
-  Omit<Take, 'version' | 'id' | 'name' | 'filePath'>
->
-
-/** A mutation is published once it is on disk. One that fails rejects and changes nothing. */
-export type TakesState = Reconciliation & {
-  /** Newest first, deleted takes included. */
-  takes: Take[]
-  loadStatus: 'loading' | 'loaded' | 'failed'
-
-  /** Reads the takes' JSON files and probes no audio. A failure sets `loadStatus`. */
-  loadTakes(): Promise<void>
-  /** Follows the outside changes that the first load found, then purges expired takes. */
-  reconcileTakes(): Promise<void>
-  /** loadTakes, then reconcileTakes. */
-  refreshTakes(): Promise<void>
-
-  getDirectoryPath(): string
-  getAudioPath(take: Take): string
-  getJournalPath(takeId: string): string
-  /** Where new audio for a take is written before addStagedTake or replaceWithStagedAudio. */
-  getStagingPath(takeId: string): string
-
-  /** Stores a take in "recording", named by the time. The engine creates its audio file. */
-  createRecordingTake(options: NewTakeOptions): Promise<Take>
-  /** A function receives the take as it is after every earlier mutation. */
-  updateTake(
-    takeId: string,
-    changes: TakeChanges | ((take: Take) => TakeChanges)
-  ): Promise<Take>
-  renameTake(takeId: string, name: string): Promise<void>
-  /** For a saved take. Does nothing unless the setting is on, and never rejects. */
-  nameTakeByStreet(takeId: string): Promise<void>
-  /** Makes the take's name and file name unique. */
-  addStagedTake(take: Take): Promise<void>
-  replaceWithStagedAudio(
-    takeId: string,
-    getChanges: (take: Take) => TakeChanges
-  ): Promise<void>
-
-  /** Moves a take to Recently Deleted. Rejects with "fileInUse" for the active take. */
-  deleteTake(takeId: string): Promise<void>
-  restoreTake(takeId: string): Promise<void>
-  /** Permanently removes a take's JSON, journal and own audio. Not for the active take. */
-  discardTake(takeId: string): Promise<void>
-  discardDeletedTakes(): Promise<void>
-  /** Checks the directory again first, and keeps a take whose file has come back. */
-  removeMissingTake(takeId: string): Promise<void>
-}
+import type { TakesState } from './TakesState'
 
 export type TakesStore = StoreApi<TakesState>
 
 export function createTakesStore(
-  { services, t }: FeatureDependencies,
+  { services, t, toasts }: FeatureDependencies,
   settings: StoreApi<SettingsState>
 ): TakesStore {
   return createStore<TakesState>()((set, get) => {
@@ -90,9 +33,17 @@ export function createTakesStore(
 
     async function loadTakes(): Promise<void> {
       try {
-        await enqueueMutation(() => library.scanDirectory())
+        const { unreadableCount } = await enqueueMutation(() =>
+          library.scanDirectory()
+        )
         isScanReconciled = false
         set({ loadStatus: 'loaded' })
+        if (unreadableCount > 0) {
+          const message = t('library.unreadableDetails', {
+            count: unreadableCount,
+          })
+          toasts.getState().showToast({ message, icon: 'triangle-alert' })
+        }
       } catch {
         set({ loadStatus: 'failed' })
       }

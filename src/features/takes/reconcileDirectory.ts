@@ -4,7 +4,7 @@ import type { Take } from '@/types/take'
 import { adoptFiles, type SkippedFile } from './adoptFiles'
 import { matchesTaggedFile, matchesUntaggedFile } from './storage/fileIdentity'
 import { findMismatches } from './storage/findMismatches'
-import type { ProbedFile } from './storage/rebuildTake'
+import { getFileFields, type ProbedFile } from './storage/rebuildTake'
 import type { Scan, TakeLibrary } from './TakeLibrary'
 
 export type Reconciliation = {
@@ -31,34 +31,38 @@ async function probeFiles(library: TakeLibrary, entries: DirectoryEntry[]) {
   return { probedFiles, skippedFiles }
 }
 
-function findRenamedFile(
+/** The file of a take, after another program has renamed or modified it. */
+function findChangedFile(
   take: Take,
-  probedFiles: ProbedFile[]
+  files: ProbedFile[]
 ): ProbedFile | undefined {
-  const matches = probedFiles.filter(
+  const matches = files.filter(
     ({ entry, info }) =>
       matchesTaggedFile(take, info) || matchesUntaggedFile(take, entry)
   )
-  const retaggedFile = matches.find(({ entry }) => entry.name === take.filePath)
-  if (retaggedFile) return retaggedFile
+  const sameNameFile = files.find(({ entry }) => entry.name === take.filePath)
+  if (sameNameFile && matches.includes(sameNameFile)) return sameNameFile
   // Renaming a deleted take's file is a way to keep it, so the purge must not follow it.
-  return matches.length === 1 && take.status !== 'deleted'
-    ? matches[0]
+  if (take.status === 'deleted') return undefined
+  if (matches.length === 1) return matches[0]
+  // Without segments, a take holds no facts that new audio would falsify.
+  return take.segments.length === 0 && sameNameFile?.info.tags === null
+    ? sameNameFile
     : undefined
 }
 
 function relinkTake(
   library: TakeLibrary,
   takeId: string,
-  entry: DirectoryEntry
+  file: ProbedFile
 ): Promise<Take> {
-  return library.enqueueMutation(() =>
-    library.saveTake({
-      ...library.getTake(takeId),
-      filePath: entry.name,
-      fileSizeBytes: entry.sizeBytes,
-    })
-  )
+  return library.enqueueMutation(() => {
+    const take = library.getTake(takeId)
+    const changes = matchesTaggedFile(take, file.info)
+      ? { filePath: file.entry.name, fileSizeBytes: file.entry.sizeBytes }
+      : getFileFields(takeId, file)
+    return library.saveTake({ ...take, ...changes })
+  })
 }
 
 /**
@@ -81,10 +85,10 @@ export async function reconcileDirectory(
   const missingTakeIds = new Set<string>()
   let orphanFiles = probedFiles
   for (const take of unmatchedTakes) {
-    const renamedFile = findRenamedFile(take, orphanFiles)
-    if (renamedFile) {
-      orphanFiles = orphanFiles.filter((file) => file !== renamedFile)
-      await relinkTake(library, take.id, renamedFile.entry).catch(() =>
+    const changedFile = findChangedFile(take, orphanFiles)
+    if (changedFile) {
+      orphanFiles = orphanFiles.filter((file) => file !== changedFile)
+      await relinkTake(library, take.id, changedFile).catch(() =>
         missingTakeIds.add(take.id)
       )
     } else {

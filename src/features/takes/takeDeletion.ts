@@ -7,6 +7,23 @@ import type { TakeLibrary } from './TakeLibrary'
 /** Removals are queued in batches, so that Record and Stop never wait for all of them. */
 const REMOVAL_BATCH_SIZE = 20
 
+/** Records how the purge will recognize a file that has no readable take id. */
+async function stampUntaggedFile(
+  library: TakeLibrary,
+  take: Take
+): Promise<Take> {
+  const isUnfinished = take.status === 'recording'
+  if (take.untaggedModifiedAtMs === null && !isUnfinished) return take
+  const entry = (await library.directory.listFiles()).get(take.filePath)
+  if (!entry || (entry.sizeBytes !== take.fileSizeBytes && !isUnfinished))
+    return take
+  return {
+    ...take,
+    fileSizeBytes: entry.sizeBytes,
+    untaggedModifiedAtMs: entry.modifiedAtMs,
+  }
+}
+
 /** Runs inside the mutation queue. */
 export async function markTakeDeleted(
   library: TakeLibrary,
@@ -14,28 +31,14 @@ export async function markTakeDeleted(
 ): Promise<void> {
   if (take.status === 'deleted') return
   const { audioEngine, clock } = library.services
-  const deletedTake: Take = {
-    ...take,
-    status: 'deleted',
-    deletedAt: formatTimestamp(clock.getCurrentDate()),
-  }
-  if (take.status !== 'recording') {
-    await library.saveTake({
-      ...deletedTake,
-      statusBeforeDeletion: take.status,
-    })
-    return
-  }
-
   if ((await audioEngine.getActiveTake())?.takeId === take.id) {
     throw new EngineError('fileInUse', `take ${take.id} is active`)
   }
-  // Recovery could not read this file, so the purge identifies it without a probe.
-  const entry = (await library.directory.listFiles()).get(take.filePath)
   await library.saveTake({
-    ...deletedTake,
-    fileSizeBytes: entry?.sizeBytes ?? 0,
-    untaggedModifiedAtMs: entry?.modifiedAtMs ?? null,
+    ...(await stampUntaggedFile(library, take)),
+    status: 'deleted',
+    statusBeforeDeletion: take.status === 'recording' ? null : take.status,
+    deletedAt: formatTimestamp(clock.getCurrentDate()),
   })
 }
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand'
 import type { Take } from '@/types/take'
 import { useStores } from '../StoresContext'
-import type { TakesState } from './createTakesStore'
+import type { TakesState } from './TakesState'
 
 export function useTakes<Selection>(
   select: (state: TakesState) => Selection

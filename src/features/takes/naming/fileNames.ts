@@ -7,7 +7,7 @@ const EXTENSIONS: Record<Container, string> = {
   aac: '.m4a',
 }
 const MAX_FILE_NAME_BYTES = 255
-const FORBIDDEN_ON_FAT = /[\p{Cc}\p{Cs}"*/:<>?\\|]/gu
+const FORBIDDEN_ON_FAT = /[\p{Cc}\p{Cs}"*/:<>?\\|]/u
 const DOS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i
 const PRINTABLE_ASCII = /^[ -~]*$/
 
@@ -41,8 +41,10 @@ export function createFileName(
   suffix = ''
 ): string {
   const ending = suffix + EXTENSIONS[container]
-  const portableName = takeName
-    .replace(FORBIDDEN_ON_FAT, '_')
+  const portableName = Array.from(takeName, (character) =>
+    FORBIDDEN_ON_FAT.test(character) ? '_' : character
+  )
+    .join('')
     .normalize('NFC')
     .replace(/^[.\s]+|[.\s]+$/g, '')
     .replace(DOS_DEVICE_NAME, '$1_')

@@ -94,8 +94,12 @@ export class TakeDirectory {
   async hasOwnAudio(take: Take, files: FilesByName): Promise<boolean> {
     const entry = files.get(take.filePath)
     if (!entry) return false
-    if (take.untaggedModifiedAtMs !== null)
-      return matchesUntaggedFile(take, entry)
+    if (take.untaggedModifiedAtMs !== null) {
+      // A transfer to another phone changes the time, so it counts only from deletion onward.
+      return take.status === 'deleted'
+        ? matchesUntaggedFile(take, entry)
+        : entry.sizeBytes === take.fileSizeBytes
+    }
     const isUnfinished = take.status === 'recording'
     if (entry.sizeBytes === 0) return isUnfinished
     try {

@@ -38,11 +38,13 @@ export async function readStoredTakes(
   directory: TakeDirectory,
   files: FilesByName,
   knownTakes: Take[]
-): Promise<Take[]> {
+): Promise<{ takes: Take[]; unreadableCount: number }> {
   const takesById = new Map(knownTakes.map((take) => [take.id, take]))
   const { jsonIds, pendingIds } = listSidecarIds(files)
   const unknownIds = jsonIds.filter((takeId) => !takesById.has(takeId))
-  if (unknownIds.length + pendingIds.length === 0) return knownTakes
+  if (unknownIds.length + pendingIds.length === 0) {
+    return { takes: knownTakes, unreadableCount: 0 }
+  }
 
   const parsedTakes = await directory.readTakes([
     ...unknownIds.map((takeId) => getSidecarName(takeId, 'json')),
@@ -72,5 +74,9 @@ export async function readStoredTakes(
   })
   // A repair that fails must not hide the other takes. The next scan retries it.
   await Promise.allSettled(repairs)
-  return [...takesById.values()]
+  return {
+    takes: [...takesById.values()],
+    unreadableCount: unknownIds.filter((takeId) => !takesById.has(takeId))
+      .length,
+  }
 }

@@ -41,25 +41,32 @@ function rebuildSegments(
   }))
 }
 
-/** The take for an audio file that has no JSON. */
-export function rebuildTake(takeId: string, { entry, info }: ProbedFile): Take {
-  const stem =
-    entry.name.replace(/\.[^.]*$/, '').trim() || entry.name.trim() || '_'
-  const segments = rebuildSegments(takeId, info)
-  return createTake({
+/** The fields of a take that its audio file determines. */
+export function getFileFields(takeId: string, { entry, info }: ProbedFile) {
+  return {
     ...info.format,
-    id: takeId,
-    name: Array.from(stem).slice(0, MAX_NAME_LENGTH).join(''),
-    createdAt:
-      takeSchema.shape.createdAt.safeParse(info.tags?.startedAt).data ??
-      formatTimestamp(entry.modifiedAtMs),
-    status: 'complete',
     filePath: entry.name,
     fileSizeBytes: info.fileSizeBytes,
     untaggedModifiedAtMs:
       info.tags?.takeId === takeId ? null : entry.modifiedAtMs,
     frameCount: info.frameCount,
     durationMs: convertFramesToMs(info.frameCount, info.format.sampleRateHz),
+  }
+}
+
+/** The take for an audio file that has no JSON. */
+export function rebuildTake(takeId: string, { entry, info }: ProbedFile): Take {
+  const stem =
+    entry.name.replace(/\.[^.]*$/, '').trim() || entry.name.trim() || '_'
+  const segments = rebuildSegments(takeId, info)
+  return createTake({
+    ...getFileFields(takeId, { entry, info }),
+    id: takeId,
+    name: Array.from(stem).slice(0, MAX_NAME_LENGTH).join(''),
+    createdAt:
+      takeSchema.shape.createdAt.safeParse(info.tags?.startedAt).data ??
+      formatTimestamp(entry.modifiedAtMs),
+    status: 'complete',
     measurementMode: info.tags?.measurementMode ?? false,
     initialInputId: segments[0]?.inputId ?? '',
     segments,
