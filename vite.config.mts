@@ -29,6 +29,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // A cache from before a new import would make the first load reload the page.
+    force: true,
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
       plugins: [createWorkletsPlugin()],

@@ -149,8 +149,10 @@ export class StreamedPlayback {
       sampleRate: this.sampleRateHz,
     })
     for (let channel = 0; channel < channels; channel++) {
-      const plane = samples.filter((_, index) => index % channels === channel)
-      buffer.copyToChannel(plane, channel)
+      const plane = buffer.getChannelData(channel)
+      for (let frameIndex = 0; frameIndex < plane.length; frameIndex++) {
+        plane[frameIndex] = samples[frameIndex * channels + channel] ?? 0
+      }
     }
     return buffer
   }
