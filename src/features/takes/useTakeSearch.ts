@@ -1,13 +1,12 @@
-import { useDeferredValue, useMemo } from 'react'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { createTakeSearch } from './createTakeSearch'
 import { useTakes } from './useTakes'
 
-/** Filters the takes that are not deleted. Results are deferred, so typing never waits for rows. */
+/** Filters the takes that are not deleted. */
 export function useTakeSearch(query: string, isFavouritesOnly: boolean) {
   const { t } = useTranslation()
   const takes = useTakes((state) => state.takes)
-  const deferredQuery = useDeferredValue(query)
   const search = useMemo(() => createTakeSearch(t), [t])
   const listedTakes = useMemo(
     () => takes.filter((take) => take.status !== 'deleted'),
@@ -17,8 +16,8 @@ export function useTakeSearch(query: string, isFavouritesOnly: boolean) {
     const candidates = isFavouritesOnly
       ? listedTakes.filter((take) => take.favourite)
       : listedTakes
-    return search.findTakes(candidates, deferredQuery)
-  }, [search, listedTakes, deferredQuery, isFavouritesOnly])
+    return search.findTakes(candidates, query)
+  }, [search, listedTakes, query, isFavouritesOnly])
 
   return {
     matchingTakes,
