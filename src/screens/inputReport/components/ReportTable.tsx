@@ -69,7 +69,7 @@ export function ReportTable({ rows }: { rows: ReportRow[] }) {
 
 const useStyles = createThemedStyles((colors) => ({
   rows: { gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm },
   ruled: {
     paddingTop: spacing.sm,
     borderTopWidth: 1,

@@ -49,7 +49,7 @@ function LevelFigures({ meter, recordedChannelIndex }: LevelFiguresProps) {
           <Typography variant="caption" color="muted">
             {t(`recorder.${name}`)}
           </Typography>
-          <Typography variant="figureLarge">
+          <Typography variant="figureLarge" style={styles.level}>
             {formatDecibels(t, levelDb).padEnd(FIGURE_LENGTH, '\u00a0')}
           </Typography>
         </View>
@@ -91,4 +91,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   figure: { flexGrow: 1 },
+  level: { fontSize: 17 },
 })

@@ -15,6 +15,8 @@ import { useRecorder } from '@/features/recorder/useRecorder'
 import { describeTimeline, isIncident } from '@/features/takes/describeTimeline'
 
 const MAX_WAVEFORM_HEIGHT = 150
+/** Keeps the head of a marker at the take's end inside the drawing. */
+const MAX_MARKER_POSITION = 0.98
 
 /** Scaled by the highest level, so that a quiet room does not fill the height. */
 function createBarHeights(buckets: number[]): number[] {
@@ -54,7 +56,7 @@ export function LiveTimeline() {
   )
   const shownFrameCount = bucketCount * (peaks?.framesPerBucket ?? 1)
   const markerPositions = incidentFrames.map((frame) =>
-    Math.min(1, frame / shownFrameCount)
+    Math.min(MAX_MARKER_POSITION, frame / shownFrameCount)
   )
 
   return (
@@ -76,6 +78,6 @@ export function LiveTimeline() {
 }
 
 const styles = StyleSheet.create({
-  timeline: { flexGrow: 1, minHeight: 40 },
+  timeline: { flexGrow: 3, minHeight: 40 },
   centered: { justifyContent: 'center' },
 })

@@ -43,7 +43,11 @@ export function SourceButton({
       ]}
     >
       {icon && <Icon name={icon} size={17} color="brand" />}
-      <Typography variant="label" numberOfLines={2} style={styles.value}>
+      <Typography
+        variant="label"
+        numberOfLines={isOutlined ? 2 : 1}
+        style={styles.value}
+      >
         {value}
       </Typography>
       {!isLocked && !isOutlined && (

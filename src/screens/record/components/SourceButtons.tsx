@@ -10,7 +10,7 @@ import {
 import { formatAudioFormat } from '@/i18n/formatAudioFormat'
 import { SourceButton } from './SourceButton'
 
-/** A long name wraps inside its button. With less room than this, the format moves below. */
+/** A long name stays inside its button. With less room than this, the format moves below. */
 const MIN_MIC_WIDTH = 110
 
 /** The mic and the format, each opening its sheet. Outlined on the Record screen. */
