@@ -174,3 +174,14 @@ describe.concurrent('recovery of a truncated 30 s FLAC take', () => {
     expect(findMismatch(readFileSync(path), bytes)).toBeNull()
   })
 })
+
+describe("recovery of another program's FLAC file", () => {
+  it('never deletes a valid block that follows damage', async () => {
+    const sourcePath = createFilePath('flac')
+    await encodeWithSox(sourcePath, FORMAT, NOISE.subarray(0, 100_000))
+    const bytes = readFileSync(sourcePath).subarray(0, -100).fill(0, 9000, 9100)
+    const path = writeFlac(bytes)
+    await expect(recoverFile(path)).rejects.toThrow('and continues')
+    expect(findMismatch(readFileSync(path), bytes)).toBeNull()
+  })
+})
