@@ -68,9 +68,9 @@ describe.concurrent.each(['wav', 'flac', 'alac'] as const)(
     beforeAll(() => recordFile(sourcePath, format, samples))
 
     it.each([
-      [0, 2],
+      [0, 1],
       [4096, 8192],
-      [frameCount - 2, frameCount],
+      [frameCount - 1, frameCount],
       [1, frameCount - 1],
     ])('trims to frames %i to %i bit for bit', async (fromFrame, toFrame) => {
       const path = createFilePath(FILE_EXTENSIONS[container])
