@@ -1,10 +1,10 @@
 import type { EngineEvent } from '@/types/engineEvent'
 import type { ActiveTake } from './activeTake'
-import type { RecorderPhase } from './recorderPhase'
+import type { TakePhase } from './takePhase'
 
 /** A command that does not apply to the current phase does nothing, so double taps are safe. */
 export type RecorderState = {
-  phase: RecorderPhase
+  phase: TakePhase
   /** Null while idle or starting. */
   take: ActiveTake | null
   /** Set in the "saveFailed" phase. */

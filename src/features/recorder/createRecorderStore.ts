@@ -12,11 +12,7 @@ import { beginTake, reattachTake } from './beginTake'
 import { saveActiveTake } from './finishTake'
 import { mergeFilePeaks } from './livePeaks'
 import type { RecorderDependencies } from './RecorderDependencies'
-import {
-  getCaptureState,
-  isCapturePhase,
-  type RecorderPhase,
-} from './recorderPhase'
+import { getCaptureState, isCapturePhase, type TakePhase } from './takePhase'
 import type { RecorderState } from './RecorderState'
 import { recoverTake } from './recoverTake'
 
@@ -80,7 +76,7 @@ export function createRecorderStore(dependencies: RecorderDependencies) {
 
     function runCaptureCommand(
       command: 'pauseTake' | 'resumeTake',
-      phases: RecorderPhase[]
+      phases: TakePhase[]
     ) {
       return enqueueCommand(async () => {
         if (!phases.includes(get().phase)) return

@@ -41,7 +41,7 @@ async function recoverAudio(
   dependencies: RecorderDependencies,
   take: Take
 ): Promise<(AudioFileInfo & Pick<Take, 'filePath'>) | null> {
-  async function recoverFile(filePath: string) {
+  async function recoverAudioAt(filePath: string) {
     const path = dependencies.takes
       .getState()
       .getAudioPath({ ...take, filePath })
@@ -52,11 +52,11 @@ async function recoverAudio(
   }
 
   try {
-    return await recoverFile(take.filePath)
+    return await recoverAudioAt(take.filePath)
   } catch (error) {
     if (!hasErrorCode(error, 'fileNotFound')) throw error
     const renamedPath = await findRenamedAudio(dependencies, take.id)
-    return renamedPath === undefined ? null : recoverFile(renamedPath)
+    return renamedPath === undefined ? null : recoverAudioAt(renamedPath)
   }
 }
 

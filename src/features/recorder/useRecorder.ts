@@ -6,7 +6,7 @@ import { useInputList, useTakeInput } from '../inputs/useInputs'
 import { useSettings } from '../settings/useSettings'
 import { useStores } from '../StoresContext'
 import type { RecorderState } from './RecorderState'
-import { selectIsTakeActive } from './recorderPhase'
+import { selectIsTakeActive } from './takePhase'
 
 /** The take changes ten times a second, so select no more than the component shows. */
 export function useRecorder<Slice>(

@@ -5,7 +5,7 @@ import type { NotificationContent } from '@/services/Notifier'
 import type { FeatureDependencies } from '../FeatureDependencies'
 import type { RecorderStore } from './createRecorderStore'
 import { LOW_SPACE_BYTES, MIN_FREE_BYTES } from './freeSpace'
-import { getCaptureState, isCapturePhase } from './recorderPhase'
+import { getCaptureState, isCapturePhase } from './takePhase'
 import type { RecorderState } from './RecorderState'
 import { describeLowSpace, listNewAlerts, type TakeAlert } from './takeAlerts'
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { ActionCard } from '@/components/ActionCard'
 import { Button } from '@/components/Button'
 import { ButtonRow, halfWidthStyle } from '@/components/ButtonRow'
-import type { RecorderPhase } from '@/features/recorder/recorderPhase'
+import type { TakePhase } from '@/features/recorder/takePhase'
 import { useRecorder } from '@/features/recorder/useRecorder'
 import { useStores } from '@/features/StoresContext'
 
@@ -14,7 +14,7 @@ type Command =
   'startTake' | 'pauseTake' | 'resumeTake' | 'stopTake' | 'postponeSave'
 
 type TransportButtonsProps = {
-  phase: RecorderPhase
+  phase: TakePhase
   onCommand: (command: Command) => void
 }
 

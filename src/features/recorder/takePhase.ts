@@ -2,15 +2,15 @@ import type { TakeEvent } from '@/types/takeEvent'
 
 export type CapturePhase = 'recording' | 'paused' | 'interrupted'
 
-export type RecorderPhase =
+export type TakePhase =
   'idle' | 'starting' | CapturePhase | 'saving' | 'saveFailed'
 
-export function isCapturePhase(phase: RecorderPhase): phase is CapturePhase {
+export function isCapturePhase(phase: TakePhase): phase is CapturePhase {
   return phase === 'recording' || phase === 'paused' || phase === 'interrupted'
 }
 
 /** True from the tap on Record until the take is saved. */
-export function selectIsTakeActive(state: { phase: RecorderPhase }): boolean {
+export function selectIsTakeActive(state: { phase: TakePhase }): boolean {
   return state.phase !== 'idle'
 }
 
