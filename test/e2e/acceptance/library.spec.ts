@@ -8,13 +8,8 @@ import {
 import { findMismatch } from '../../engine/support/samples'
 import { storeTake } from '../../support/storeTake'
 import { expect, test } from '../support/fixtures'
-import {
-  enterTrimTime,
-  getButton,
-  getTakeRows,
-  getVisibleText,
-  openTake,
-} from '../support/libraryScreens'
+import { enterTrimTime, getTakeRows, openTake } from '../support/libraryScreens'
+import { getButton, getVisibleText } from '../support/locators'
 
 test.use({ isLaunchedAtStart: false })
 

@@ -7,12 +7,11 @@ import {
 import { findMismatch } from '../../engine/support/samples'
 import { generateNoise } from '../../engine/support/signals'
 import { expect, test } from '../support/fixtures'
+import { getButton, getVisibleText } from '../support/locators'
 import {
   chooseFormat,
   chooseMic,
-  getButton,
   getMeter,
-  getVisibleText,
   openMicPicker,
   openRecordScreen,
   readPeakDb,

@@ -2,11 +2,8 @@ import { readdirSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { storeTake } from '../../support/storeTake'
 import { expect, test } from '../support/fixtures'
-import {
-  dragHorizontally,
-  getButton,
-  getTakeRows,
-} from '../support/libraryScreens'
+import { dragHorizontally, getTakeRows } from '../support/libraryScreens'
+import { getButton } from '../support/locators'
 
 test.use({ isLaunchedAtStart: false })
 

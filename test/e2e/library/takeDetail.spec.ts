@@ -5,11 +5,10 @@ import { expect, test } from '../support/fixtures'
 import {
   dragHorizontally,
   enterTrimTime,
-  getButton,
   getTakeRows,
-  getVisibleText,
   openTake,
 } from '../support/libraryScreens'
+import { getButton, getVisibleText } from '../support/locators'
 
 test.use({ isLaunchedAtStart: false })
 

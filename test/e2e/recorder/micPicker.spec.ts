@@ -1,10 +1,9 @@
 import { expect, test } from '../support/fixtures'
+import { getButton, getVisibleText } from '../support/locators'
 import {
   chooseMic,
-  getButton,
   getMeter,
   getMicRadio,
-  getVisibleText,
   openMicPicker,
   readPeakDb,
 } from '../support/recorderSteps'

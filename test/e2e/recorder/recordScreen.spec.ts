@@ -1,12 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright'
 import { expect, test } from '../support/fixtures'
+import { getButton, getVisibleText } from '../support/locators'
 import {
   chooseFormat,
   chooseMic,
-  getButton,
   getMeter,
   getMicRadio,
-  getVisibleText,
   openMicPicker,
   openRecordScreen,
   readElapsedSeconds,

@@ -1,13 +1,5 @@
 import type { Locator, Page } from '@playwright/test'
-
-export function getButton(container: Page | Locator, name: string): Locator {
-  return container.getByRole('button', { name, exact: true })
-}
-
-/** Screens below the top one stay in the page, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true })
-}
+import { getButton } from './locators'
 
 /** The rows of the Recordings list, whose names join a date and a mic with a bullet. */
 export function getTakeRows(page: Page): Locator {

@@ -2,15 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect, type Page } from '@playwright/test'
 import type { Take } from '@/types/take'
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true })
-}
-
-/** The screens below the current one stay in the page, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first()
-}
+import { getButton } from './locators'
 
 export function getMicRadio(page: Page, micName: string) {
   return page.getByRole('radio', { name: new RegExp(`^${micName},`) })
