@@ -7,8 +7,8 @@ import { getMicGainDb } from '../../dev/phone/sound/renderBlock'
 import { INPUT_IDS, launchApp, PHONE_MODELS, pollValue } from './RecorderApp'
 
 const SEED = 20270108
-const SEQUENCE_COUNT = 3
-const STEP_COUNT = 30
+const SEQUENCE_COUNT = 4
+const STEP_COUNT = 25
 const MIC_IDS = Object.keys(INPUT_IDS)
 
 // Each mic hears the tone at its own level, so a level identifies its source. The tone is quiet
@@ -40,9 +40,10 @@ const stepArbitrary = fc.record({
     ['toggleMode'],
     ['toggleScope'],
     ['toggleTake'],
-    ['unlockPhone']
+    ['resetWorld'],
+    ['resetWorld']
   ),
-  delayMs: fc.constantFrom(0, 0, 10, 100, 500),
+  delayMs: fc.constantFrom(0, 0, 10, 100, 800),
 })
 
 function createActions(app) {
@@ -52,7 +53,13 @@ function createActions(app) {
   return {
     toggleWorld: (field) =>
       app.phone.updateWorld({ [field]: !app.phone.getState().world[field] }),
-    unlockPhone: () => app.phone.updateWorld({ isLocked: false }),
+    resetWorld: () =>
+      app.phone.updateWorld({
+        isLocked: false,
+        hasEarbuds: false,
+        hasHeadset: false,
+        hasInterface: false,
+      }),
     toggleScreen(consumer) {
       closersByConsumer.get(consumer)?.()
       if (!closersByConsumer.delete(consumer)) {
@@ -137,39 +144,44 @@ test.each(PHONE_MODELS)(
   { timeout: 180_000 },
   async (phoneModel) => {
     let levelCount = 0
+    const screenArbitrary = fc.constantFrom('picker', 'recordScreen')
     const stepsArbitrary = fc.array(stepArbitrary, {
       minLength: STEP_COUNT,
       maxLength: STEP_COUNT,
     })
-    const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-      const app = await launchApp(
-        { ...WORLD, phoneModel },
-        { measurementModeDefault: true }
-      )
-      const report = watchInvariants(app)
-      const actions = createActions(app)
-      actions.toggleScreen('recordScreen')
-      for (const {
-        action: [name, parameter],
-        delayMs,
-      } of steps) {
-        void actions[name](parameter)
-        if (delayMs > 0) await sleep(delayMs)
-      }
-      actions.closeScreens()
-      await pollValue(() => app.recorder.phase).not.toBe('starting')
-      await app.recorder.stopTake()
-      await pollValue(() => app.recorder.phase).toBe('idle')
-      // Longer than a mic switch, so that a stream that was still opening would show.
-      await sleep(400)
+    const property = fc.asyncProperty(
+      screenArbitrary,
+      stepsArbitrary,
+      async (firstScreen, steps) => {
+        const app = await launchApp(
+          { ...WORLD, phoneModel },
+          { measurementModeDefault: true }
+        )
+        const report = watchInvariants(app)
+        const actions = createActions(app)
+        actions.toggleScreen(firstScreen)
+        for (const {
+          action: [name, parameter],
+          delayMs,
+        } of steps) {
+          void actions[name](parameter)
+          if (delayMs > 0) await sleep(delayMs)
+        }
+        actions.closeScreens()
+        await pollValue(() => app.recorder.phase).not.toBe('starting')
+        await app.recorder.stopTake()
+        await pollValue(() => app.recorder.phase).toBe('idle')
+        // Longer than a mic switch, so that a stream that was still opening would show.
+        await sleep(400)
 
-      await pollValue(() => app.openMicIds).toEqual([])
-      expect(report.violations).toEqual([])
-      expect(app.takes.filter(({ status }) => status !== 'complete')).toEqual(
-        []
-      )
-      levelCount += report.levelCount
-    })
+        await pollValue(() => app.openMicIds).toEqual([])
+        expect(report.violations).toEqual([])
+        expect(app.takes.filter(({ status }) => status !== 'complete')).toEqual(
+          []
+        )
+        levelCount += report.levelCount
+      }
+    )
     await fc.assert(property, {
       seed: SEED,
       numRuns: SEQUENCE_COUNT,
