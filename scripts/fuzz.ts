@@ -45,6 +45,7 @@ function runTarget(target: string, durationSeconds: string): void {
     join(SEED_DIRECTORY, target),
     `-max_total_time=${durationSeconds}`,
     `-artifact_prefix=${BUILD_DIRECTORY}/${target}-`,
+    '-entropic_scale_per_exec_time=1',
     '-malloc_limit_mb=32',
     '-timeout=20',
     '-verbosity=0',

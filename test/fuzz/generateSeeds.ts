@@ -12,23 +12,29 @@ const MAGIC_COOKIE_SIZE = 24
 const COOKIE_BOX_HEADER = '\0\0\0\x24alac\0\0\0\0'
 
 const FFMPEG_OPTIONS_BY_FILE_NAME = {
-  'ffmpeg-16.wav': '-ac 1 -c:a pcm_s16le -t 0.005',
-  'ffmpeg-rf64.wav': '-c:a pcm_s24le -rf64 always -write_bext 1 -t 0.005',
+  'ffmpeg-16.wav': '-ac 1 -c:a pcm_s16le',
+  'ffmpeg-rf64.wav': '-c:a pcm_s24le -rf64 always -write_bext 1',
   'ffmpeg-alac-16.m4a': '-ac 1 -c:a alac -sample_fmt s16p',
-  'ffmpeg-alac-24.m4a': '-c:a alac -max_prediction_order 30 -t 0.005',
-  'ffmpeg-alac-quicktime.m4a': '-c:a alac -ar 96000 -t 0.005 -f mov',
+  'ffmpeg-alac-24.m4a': '-c:a alac -max_prediction_order 30',
+  'ffmpeg-alac-quicktime.m4a': '-c:a alac -ar 96000 -f mov',
   'ffmpeg-aac.m4a': '-c:a aac -b:a 64k -movflags faststart',
 }
 
-async function generateAudioFiles(directory: string): Promise<string[]> {
+async function generateAudioFiles(
+  directory: string,
+  frameCount: number
+): Promise<string[]> {
   const format = { sampleRateHz: 48000, channels: 2 }
   const samples = generateVoice({
     ...format,
-    frameCount: 4200,
+    frameCount,
     amplitude: 0.01,
   })
   const ownFiles = CONTAINERS.map(async (container) => {
-    const path = join(directory, `${container}.${FILE_EXTENSIONS[container]}`)
+    const path = join(
+      directory,
+      `${frameCount}-${container}.${FILE_EXTENSIONS[container]}`
+    )
     await recordFile(path, getTestFormat(container), samples)
     // No write has this index, so the sample tags are written in full.
     await runProgram(join(ENGINE_DIRECTORY, 'kill-at-write'), [
@@ -40,7 +46,7 @@ async function generateAudioFiles(directory: string): Promise<string[]> {
   })
   const ffmpegFiles = Object.entries(FFMPEG_OPTIONS_BY_FILE_NAME).map(
     async ([fileName, options]) => {
-      const path = join(directory, fileName)
+      const path = join(directory, `${frameCount}-${fileName}`)
       await encodeWithFfmpeg(path, format, samples, options)
       return path
     }
@@ -71,7 +77,10 @@ export async function generateSeeds(directory: string): Promise<void> {
     writeFileSync(join(directory, target, fileName), bytes)
   }
 
-  for (const path of await generateAudioFiles(directory)) {
+  // Short files run fastest, and long ones have several packets.
+  const shortPaths = await generateAudioFiles(directory, 100)
+  const longPaths = await generateAudioFiles(directory, 4200)
+  for (const path of [...shortPaths, ...longPaths]) {
     const fileName = basename(path)
     const bytes = readFileSync(path)
     writeSeed('repair', fileName, bytes)
