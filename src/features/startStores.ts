@@ -11,7 +11,11 @@ export type RunningStores = {
 export function startStores(stores: Stores): RunningStores {
   const listenerRemovers: (() => void)[] = [
     stores.inputs.startListening(),
-    watchRecorder({ ...stores, t: stores.i18n.t }, stores.recorder),
+    watchRecorder(
+      { ...stores, t: stores.i18n.t },
+      stores.recorder,
+      stores.inputs.list
+    ),
     stores.services.device.addForegroundListener((isInForeground) => {
       if (!isInForeground) return
       void stores.takes.getState().refreshTakes()

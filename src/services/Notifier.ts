@@ -10,7 +10,7 @@ export interface Notifier {
   requestPermission(): Promise<void>
   /**
    * Shows or updates the silent notification of a take. On Android the first call starts the
-   * foreground service, so it must be made while the app is visible.
+   * foreground service, so the app must then be visible and have the microphone permission.
    */
   showTakeStatus(content: NotificationContent): Promise<void>
   hideTakeStatus(): Promise<void>

@@ -3,6 +3,7 @@ import { formatAudioFormat } from '@/i18n/formatAudioFormat'
 import { joinFacts } from '@/i18n/joinFacts'
 import type { NotificationContent } from '@/services/Notifier'
 import type { FeatureDependencies } from '../FeatureDependencies'
+import type { InputListStore } from '../inputs/createInputListStore'
 import type { RecorderStore } from './createRecorderStore'
 import { LOW_SPACE_BYTES, MIN_FREE_BYTES } from './freeSpace'
 import { getCaptureState, isCapturePhase } from './takePhase'
@@ -38,26 +39,40 @@ function describeTakeStatus(
  */
 export function watchRecorder(
   { services, t, toasts }: FeatureDependencies,
-  recorder: RecorderStore
+  recorder: RecorderStore,
+  inputList: InputListStore
 ): () => void {
   const { audioEngine, clock, device, notifier } = services
   const { handleEngineEvent, refreshTake, refreshPeaks, refreshFreeSpace } =
     recorder.getState()
-  let shownStatusJson = JSON.stringify(null)
+  let shownStatusJson: string | null = null
   let lowSpaceTakeId: string | null = null
   let stopInterval: (() => void) | null = null
 
   /** A take goes on without its notifications. */
   function ignoreFailure(): void {}
 
+  /** In any other state, starting Android's microphone service can crash the app. */
+  function canStartService(): boolean {
+    return (
+      device.isInForeground() && inputList.getState().permission === 'granted'
+    )
+  }
+
   function updateStatus(): void {
     const status = describeTakeStatus(t, recorder.getState())
-    if (JSON.stringify(status) === shownStatusJson) return
+    if (!status || JSON.stringify(status) === shownStatusJson) return
+    if (shownStatusJson === null && !canStartService()) return
     shownStatusJson = JSON.stringify(status)
-    const update = status
-      ? notifier.showTakeStatus(status)
-      : notifier.hideTakeStatus()
-    update.catch(ignoreFailure)
+    notifier.showTakeStatus(status).catch(() => {
+      // The service may not be running, so the next update in the foreground starts it.
+      shownStatusJson = null
+    })
+  }
+
+  function hideStatus(): void {
+    shownStatusJson = null
+    notifier.hideTakeStatus().catch(ignoreFailure)
   }
 
   function raiseAlert({ message, icon }: TakeAlert): void {
@@ -96,10 +111,11 @@ export function watchRecorder(
     updateStatus()
   }
 
-  function handlePhaseChange({ phase }: RecorderState): void {
-    updateStatus()
+  function handlePhaseChange(state: RecorderState): void {
+    if (describeTakeStatus(t, state)) updateStatus()
+    else hideStatus()
     stopInterval?.()
-    stopInterval = isCapturePhase(phase)
+    stopInterval = isCapturePhase(state.phase)
       ? clock.startBackgroundInterval(
           refreshStatus,
           BACKGROUND_REFRESH_INTERVAL_MS
