@@ -44,11 +44,20 @@ test('the take status starts a foreground service of the microphone type', async
 test('the service task stays pending until the status is hidden', async () => {
   const { notifee, notifier } = createSubject()
   const onSettled = vi.fn()
+  await notifier.showTakeStatus(content)
   notifee.registerForegroundService.mock.calls[0][0]().then(onSettled)
   await setImmediate()
   expect(onSettled).not.toHaveBeenCalled()
   await notifier.hideTakeStatus()
   expect(onSettled).toHaveBeenCalled()
+})
+
+test('a service task that starts after the status is hidden ends at once', async () => {
+  const { notifee, notifier } = createSubject()
+  await notifier.showTakeStatus(content)
+  await notifier.hideTakeStatus()
+  const runServiceTask = notifee.registerForegroundService.mock.calls[0][0]
+  await expect(runServiceTask()).resolves.toBeUndefined()
 })
 
 test('a slow status update cannot restart the service after the take', async () => {

@@ -33,15 +33,12 @@ export function createNotifier({
   } = library
   // An update that overtook the final hide would restart the foreground service.
   const enqueueStatusChange = createSerialQueue()
+  // The service loses its foreground status as soon as this task settles.
+  let serviceTask: Promise<void> | undefined
   let finishServiceTask: (() => void) | undefined
 
-  // The service loses its foreground status as soon as this task settles.
-  notifee.registerForegroundService(
-    () =>
-      new Promise((resolve) => {
-        finishServiceTask = resolve
-      })
-  )
+  // Notifee delays its first task by 500 ms, and a failed start stops the service before that.
+  notifee.registerForegroundService(() => serviceTask ?? Promise.resolve())
   // Notifee requires a handler, although a tap only opens the app.
   notifee.onBackgroundEvent(() => Promise.resolve())
 
@@ -50,6 +47,9 @@ export function createNotifier({
     body,
     channelName,
   }: NotificationContent) {
+    serviceTask ??= new Promise((resolve) => {
+      finishServiceTask = resolve
+    })
     const channelId = await notifee.createChannel({
       id: STATUS_ID,
       name: channelName,
@@ -77,7 +77,7 @@ export function createNotifier({
   async function stopService() {
     await notifee.stopForegroundService()
     finishServiceTask?.()
-    finishServiceTask = undefined
+    serviceTask = undefined
   }
 
   return {
