@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context'
 import { ToastProvider } from '@/components/toast/ToastProvider'
 import { createStores } from '@/features/createStores'
-import { startStores } from '@/features/startStores'
+import { mountStores } from '@/features/mountStores'
 import { StoresContext } from '@/features/StoresContext'
 import { RootNavigator } from '@/screens/RootNavigator'
 import type { Services } from '@/services/Services'
@@ -14,7 +14,7 @@ type AppProps = { services: Services; safeAreaMetrics?: Metrics | null }
 export default function App({ services, safeAreaMetrics }: AppProps) {
   const [stores] = useState(() => createStores(services))
 
-  useEffect(() => startStores(stores).stopStores, [stores])
+  useEffect(() => mountStores(stores), [stores])
 
   return (
     <GestureHandlerRootView>

@@ -4,6 +4,8 @@ import { watchRecorder } from './recorder/watchRecorder'
 export type RunningStores = {
   /** Resolves when the launch sequence has finished. */
   launch: Promise<void>
+  /** Removes every listener except the recorder's, which notifies and saves a running take. */
+  detachStores(): void
   /** Removes every listener. A running take continues in the engine. */
   stopStores(): void
 }
@@ -11,17 +13,21 @@ export type RunningStores = {
 export function startStores(stores: Stores): RunningStores {
   const listenerRemovers: (() => void)[] = [
     stores.inputs.startListening(),
-    watchRecorder(
-      { ...stores, t: stores.i18n.t },
-      stores.recorder,
-      stores.inputs.list
-    ),
     stores.services.device.addForegroundListener((isInForeground) => {
       if (!isInForeground) return
       void stores.takes.getState().refreshTakes()
       void stores.exporter.getState().sweepExports()
     }),
   ]
+  const stopWatchingRecorder = watchRecorder(
+    { ...stores, t: stores.i18n.t },
+    stores.recorder,
+    stores.inputs.list
+  )
+
+  function detachStores(): void {
+    listenerRemovers.splice(0).forEach((removeListener) => removeListener())
+  }
 
   async function runLaunchSequence(): Promise<void> {
     const storesLoaded = Promise.all([
@@ -41,7 +47,10 @@ export function startStores(stores: Stores): RunningStores {
 
   return {
     launch: runLaunchSequence(),
-    stopStores: () =>
-      listenerRemovers.forEach((removeListener) => removeListener()),
+    detachStores,
+    stopStores() {
+      detachStores()
+      stopWatchingRecorder()
+    },
   }
 }
