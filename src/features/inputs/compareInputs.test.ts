@@ -51,6 +51,14 @@ test.each(['identical', 'inconclusive'])(
   }
 )
 
+test('two streams that end up on one mic during the comparison are visited in turn', async () => {
+  const { audioEngine, finishComparison, listStates } =
+    await openPickerOnTwoStreams()
+  audioEngine.emitRouteChange(1, 'front')
+  finishComparison('distinct')
+  await expect.poll(listStates, { timeout: 10_000 }).toEqual(['held', 'live'])
+})
+
 test('a stream that the system moves to another mic stops feeding its row', async () => {
   const { audioEngine, finishComparison, listStates, getChannels } =
     await openPickerOnTwoStreams()

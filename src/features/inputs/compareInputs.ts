@@ -108,7 +108,10 @@ export async function compareInputs(
       if (comparison === 'distinct') {
         startMetering(first, firstStream)
         startMetering(second, secondStream)
-        return
+        // Where both streams share one hardware input, opening the second reroutes the first.
+        const { statuses } = store.getState()
+        if ([first, second].every(({ id }) => statuses[id]?.state === 'live'))
+          return
       }
     }
     // This restarts the session, which then visits the inputs in turn.
