@@ -67,6 +67,14 @@ fun runAacTests() {
         assertEquals(256, readIntField(reply, "bitrateKbps"))
     }
 
+    runTest("a take in a resolved format does not wait for the priming measurement") { directory ->
+        val unmeasuredFormat = createFormat("aac", bitrateKbps = 160)
+        requireResult(EngineClient.executeCommand("resolveFormat", unmeasuredFormat))
+        FakeAacCodec.createdSessionCount.set(0)
+        requireResult(startTake(File(directory, "take.m4a"), unmeasuredFormat))
+        assertEquals(1, FakeAacCodec.createdSessionCount.get())
+    }
+
     runTest("an exception from the codec is reported as codecFailed") { directory ->
         FakeAacCodec.encoderFailure = IOException("Failed to allocate the encoder")
         val reply = startTake(File(directory, "take.m4a"), STEREO_FORMAT)

@@ -14,6 +14,7 @@ val PRIMING_FRAME_COUNT_BY_KBPS = mapOf(64 to 1600, 128 to 1024, 192 to 2048, 25
 
 /** Stands in for MediaCodecAac with ffmpeg. Like MediaCodec, it does not report its priming. */
 internal object FakeAacCodec : AacCodec {
+    val createdSessionCount = AtomicInteger()
     val openSessionCount = AtomicInteger()
 
     @Volatile var encoderFailure: Exception? = null
@@ -62,6 +63,7 @@ private class FakeCodecSession(private val transcode: (List<ByteArray>) -> List<
     private var returnedCount = 0
 
     init {
+        FakeAacCodec.createdSessionCount.incrementAndGet()
         FakeAacCodec.openSessionCount.incrementAndGet()
     }
 
