@@ -1,6 +1,8 @@
 // npm run test:sanitizers -- [Vitest arguments]
 import { spawnSync } from 'node:child_process'
+import { resolve } from 'node:path'
 
+const SUPPRESSIONS_PATH = resolve('scripts/threadSanitizer.supp')
 const BUILDS = [
   { directory: 'build/engine-address', sanitizers: 'address,undefined' },
   { directory: 'build/engine-thread', sanitizers: 'thread' },
@@ -25,7 +27,7 @@ for (const { directory, sanitizers } of BUILDS) {
     CFLAGS: sanitizerFlags,
     CXXFLAGS: `${sanitizerFlags} -stdlib=libc++ -Werror`,
     // A report must end the process: tests kill the host, so its exit code is never seen.
-    TSAN_OPTIONS: 'halt_on_error=1',
+    TSAN_OPTIONS: `halt_on_error=1 suppressions="${SUPPRESSIONS_PATH}"`,
   }
   runNpm(['run', 'build:engine'], env)
   runNpm(['exec', '--', 'vitest', 'run', ...vitestArguments], env)
