@@ -9,7 +9,13 @@ import { findMismatch } from '../../engine/support/samples'
 import { storeTake } from '../../support/storeTake'
 import { expect, test } from '../support/fixtures'
 import { enterTrimTime, getTakeRows, openTake } from '../support/libraryScreens'
-import { getButton, getVisibleText } from '../support/locators'
+import { getButton } from '../support/locators'
+import {
+  openRecordScreen,
+  startTake,
+  stopTake,
+  waitForElapsedSeconds,
+} from '../support/recorderSteps'
 
 test.use({ isLaunchedAtStart: false })
 
@@ -20,13 +26,10 @@ async function enableStreetNaming(page) {
 }
 
 async function recordTake(page) {
-  await getButton(page, 'Record').click()
-  await expect(
-    page.getByRole('heading', { name: 'Record', exact: true })
-  ).toBeVisible()
-  await getButton(page, 'Record').click()
-  await expect(getVisibleText(page, /^00:(?!00)\d\d$/)).toBeVisible()
-  await getButton(page, 'Stop').click()
+  await openRecordScreen(page)
+  await startTake(page)
+  await waitForElapsedSeconds(page, 1)
+  await stopTake(page)
 }
 
 test('Acceptance 1: Empty start', async ({ page, world }) => {
