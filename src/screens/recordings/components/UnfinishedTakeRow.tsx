@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
-import { Button } from '@/components/Button'
 import { Icon } from '@/components/Icon'
 import { useRecorder } from '@/features/recorder/useRecorder'
-import { useTakeActions } from '@/features/takes/useTakeActions'
 import type { Take } from '@/types/take'
 import { TakeSummary, useRowStyles } from './TakeSummary'
+import { UnplayableTakeRow } from './UnplayableTakeRow'
 
 /** A take in "recording": the active one, one being recovered, or one that recovery cannot read. */
 export function UnfinishedTakeRow({ take }: { take: Take }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const styles = useRowStyles()
-  const { deleteTake } = useTakeActions()
   const isActive = useRecorder(
     (state) => state.phase === 'starting' || state.take?.id === take.id
   )
@@ -42,20 +40,5 @@ export function UnfinishedTakeRow({ take }: { take: Take }) {
       </View>
     )
   }
-  return (
-    <View style={styles.row}>
-      <TakeSummary
-        take={take}
-        detail={t('library.list.unrecoverable')}
-        detailColor="cautionInk"
-      />
-      <Button
-        label={t('library.actions.delete')}
-        accessibleName={t('library.actions.deleteNamed', { name: take.name })}
-        variant="recordOutline"
-        isCompact
-        onPress={() => deleteTake(take)}
-      />
-    </View>
-  )
+  return <UnplayableTakeRow take={take} cause="unrecoverable" />
 }
