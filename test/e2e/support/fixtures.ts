@@ -41,6 +41,8 @@ export const test = browserTest.extend<PhoneFixtures>({
         if (isLaunchedAtStart) await world.launchApp()
         await use(world)
       } finally {
+        // A font that is still to be requested would fail on a closed server.
+        await page.close()
         await server.close()
         await removePhone()
       }
