@@ -59,7 +59,7 @@ void runOperation(const std::string& operation, const std::string& path, int fat
   const AudioFiles audioFiles(std::make_shared<KillingStorage>(fatalWriteIndex),
                               std::make_shared<FfmpegAacCodec>());
   if (operation == "recover") {
-    audioFiles.recoverFile(path);
+    audioFiles.recoverAudioFile(path);
     return;
   }
   FileTags tags;

@@ -87,7 +87,7 @@ export interface AudioEngine {
   /** Up to 1,024 amplitudes from 0 to 1, evenly spread over the file. */
   readPeaks(path: string): Promise<number[]>
   /** Finalizes a killed take in place. Idempotent. Rejects with "fileInUse" for the active take. */
-  recoverFile(path: string): Promise<AudioFileInfo>
+  recoverAudioFile(path: string): Promise<AudioFileInfo>
   /** Never moves audio, and leaves a file from another program unchanged. */
   writeTags(path: string, tags: FileTags): Promise<void>
   /** Rejects with "cancelled" after cancelConversion. */

@@ -4,7 +4,7 @@ import {
   convertFile,
   probeFile,
   recordFile,
-  recoverFile,
+  recoverAudioFile,
 } from './support/engineCli'
 import { killAtWrite } from './support/killedFiles'
 import {
@@ -136,7 +136,7 @@ describe.concurrent('recovery of a truncated 30 s FLAC take', () => {
   it('computes the MD5 without decoding the start', async () => {
     const path = writeFlac(readTruncatedTake())
     invertByte(path, 100_000)
-    const { frames } = await recoverFile(path)
+    const { frames } = await recoverAudioFile(path)
     invertByte(path, 100_000)
     expect(frames).toBeGreaterThan(29 * FORMAT.sampleRateHz)
     await verifyWithFlac(path)
@@ -146,7 +146,7 @@ describe.concurrent('recovery of a truncated 30 s FLAC take', () => {
     const bytes = readTruncatedTake()
     const path = writeFlac(bytes)
     invertByte(path, bytes.indexOf('btak') + 1000)
-    expect((await recoverFile(path)).frames).toBeGreaterThan(
+    expect((await recoverAudioFile(path)).frames).toBeGreaterThan(
       29 * FORMAT.sampleRateHz
     )
     await verifyWithFlac(path)
@@ -157,7 +157,7 @@ describe.concurrent('recovery of a truncated 30 s FLAC take', () => {
     const path = writeFlac(
       bytes.fill(0, bytes.length - 60_000, bytes.length - 50_000)
     )
-    const { frames } = await recoverFile(path)
+    const { frames } = await recoverAudioFile(path)
     expect(frames).toBeGreaterThan(28 * FORMAT.sampleRateHz)
     expect(
       findMismatch(await decodeWithSox(path), NOISE.subarray(0, frames))
@@ -168,7 +168,7 @@ describe.concurrent('recovery of a truncated 30 s FLAC take', () => {
     const bytes = readTruncatedTake()
     bytes.write('none', bytes.indexOf('btak'))
     const path = writeFlac(bytes.fill(0, 100_000, 110_000))
-    await expect(recoverFile(path)).rejects.toThrow(
+    await expect(recoverAudioFile(path)).rejects.toThrow(
       /corrupt at frame \d+ and continues/
     )
     expect(findMismatch(readFileSync(path), bytes)).toBeNull()
@@ -181,7 +181,7 @@ describe("recovery of another program's FLAC file", () => {
     await encodeWithSox(sourcePath, FORMAT, NOISE.subarray(0, 100_000))
     const bytes = readFileSync(sourcePath).subarray(0, -100).fill(0, 9000, 9100)
     const path = writeFlac(bytes)
-    await expect(recoverFile(path)).rejects.toThrow('and continues')
+    await expect(recoverAudioFile(path)).rejects.toThrow('and continues')
     expect(findMismatch(readFileSync(path), bytes)).toBeNull()
   })
 })

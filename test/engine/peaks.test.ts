@@ -6,7 +6,7 @@ import {
   FILE_EXTENSIONS,
   readPeaks,
   recordFile,
-  recoverFile,
+  recoverAudioFile,
 } from './support/engineCli'
 import { recordKilledFile } from './support/killedFiles'
 import { encodeWithSox } from './support/referenceTools'
@@ -61,7 +61,7 @@ describe.concurrent.each(CONTAINERS)('the peaks of %s', (container) => {
   it('cover a recovered take', async () => {
     const path = createFilePath(FILE_EXTENSIONS[container])
     await recordKilledFile(path, format, VOICE)
-    const { frames } = await recoverFile(path)
+    const { frames } = await recoverAudioFile(path)
     corruptAudio(path)
     await expectPeaks(
       path,
@@ -115,7 +115,7 @@ describe.concurrent('peaks', () => {
       const path = createFilePath('flac')
       await recordFile(path, getTestFormat('flac'), VOICE)
       truncateSync(path, Math.floor(fraction * statSync(path).size))
-      const { frames } = await recoverFile(path)
+      const { frames } = await recoverAudioFile(path)
       await expectPeaks(path, VOICE.subarray(0, 2 * frames))
     }
   )

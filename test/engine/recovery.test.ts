@@ -1,7 +1,11 @@
 import { readFileSync, writeFileSync } from 'node:fs'
 import { beforeAll, describe, expect, it } from 'vitest'
 import { CONTAINERS } from '@/types/audioFormat'
-import { FILE_EXTENSIONS, recordFile, recoverFile } from './support/engineCli'
+import {
+  FILE_EXTENSIONS,
+  recordFile,
+  recoverAudioFile,
+} from './support/engineCli'
 import { killAtWrite, recordKilledFile } from './support/killedFiles'
 import {
   decodeWithFfmpeg,
@@ -69,7 +73,7 @@ describe.concurrent.each(CONTAINERS)('recovery of %s', (container) => {
 
   it('finalizes a killed take', async () => {
     const path = writeTake(takes.killed)
-    const { frames } = await recoverFile(path)
+    const { frames } = await recoverAudioFile(path)
     await expectExactPrefix(path, frames)
   })
 
@@ -85,7 +89,7 @@ describe.concurrent.each(CONTAINERS)('recovery of %s', (container) => {
       const path = writeTake(
         DAMAGE[damage](bytes, Math.floor(fraction * bytes.length))
       )
-      const { frames } = await recoverFile(path)
+      const { frames } = await recoverAudioFile(path)
       expect(frames / FRAME_COUNT).toBeGreaterThan(fraction - 0.2)
       await expectExactPrefix(path, frames)
     }
@@ -99,12 +103,12 @@ describe.concurrent.each(CONTAINERS)('recovery of %s', (container) => {
         Math.floor(0.6 * takes[state].length)
       )
       const expectedPath = writeTake(damaged)
-      await recoverFile(expectedPath)
+      await recoverAudioFile(expectedPath)
 
       let writeIndex = 0
       let path = writeTake(damaged)
       while (await killAtWrite('recover', path, writeIndex)) {
-        await recoverFile(path)
+        await recoverAudioFile(path)
         expect(
           findMismatch(readFileSync(path), readFileSync(expectedPath)),
           `write ${writeIndex}`
@@ -124,7 +128,7 @@ describe.concurrent.each(CONTAINERS)('recovery of %s', (container) => {
 
   it('writes nothing to a recovered take', async () => {
     const path = writeTake(takes.killed)
-    await recoverFile(path)
+    await recoverAudioFile(path)
     expect(await killAtWrite('recover', path, 0)).toBe(false)
   })
 
@@ -143,7 +147,7 @@ describe.concurrent.each(CONTAINERS)('recovery of %s', (container) => {
     const path = writeTake(
       Buffer.concat([takes.finished, Buffer.alloc(100_000)])
     )
-    await recoverFile(path)
+    await recoverAudioFile(path)
     expect(findMismatch(readFileSync(path), takes.finished)).toBeNull()
   })
 
@@ -152,7 +156,7 @@ describe.concurrent.each(CONTAINERS)('recovery of %s', (container) => {
     async (size) => {
       const bytes = takes.killed.subarray(0, size)
       const path = writeTake(bytes)
-      await expect(recoverFile(path)).rejects.toThrow(
+      await expect(recoverAudioFile(path)).rejects.toThrow(
         'exited with 1: engine-cli:'
       )
       expect(findMismatch(readFileSync(path), bytes)).toBeNull()

@@ -121,7 +121,7 @@ describe.each(CONTAINERS)('the tags of %s', (container) => {
 
   it('survive recovery', async () => {
     truncateSync(path, Math.floor(0.6 * statSync(path).size))
-    expect((await engine.recoverFile(path)).tags).toEqual(TAGS)
+    expect((await engine.recoverAudioFile(path)).tags).toEqual(TAGS)
   })
 
   it('can be written again after a rewrite is killed at any write', async () => {

@@ -11,7 +11,7 @@ import {
   convertFile,
   probeFile,
   recordFile,
-  recoverFile,
+  recoverAudioFile,
 } from './support/engineCli'
 import { killAtWrite, recordKilledFile } from './support/killedFiles'
 import {
@@ -151,7 +151,7 @@ describe.concurrent('WAV recovery', () => {
     const samples = NOISE.slice().fill(0, 1000)
     await recordKilledFile(path, FORMAT, samples)
     appendFileSync(path, Buffer.alloc(8192))
-    await recoverFile(path)
+    await recoverAudioFile(path)
     expect(findMismatch(await decodeWithSox(path), samples)).toBeNull()
   })
 
@@ -169,7 +169,7 @@ describe.concurrent('WAV recovery', () => {
     const path = writeWav(
       setChunkSize(setChunkSize(extensibleBytes, 'RIFF', 0), 'data', 0)
     )
-    await recoverFile(path)
+    await recoverAudioFile(path)
     expect(findMismatch(readFileSync(path), extensibleBytes)).toBeNull()
   })
 })
@@ -193,7 +193,7 @@ describe.concurrent.each([
     writeFileSync(path, bytes.subarray(0, dataOffset))
     truncateSync(path, dataOffset + silentFrameCount * FRAME_SIZE)
     appendFileSync(path, bytes.subarray(dataOffset))
-    await recoverFile(path)
+    await recoverAudioFile(path)
   })
 
   it(`has a ${signature} header with the file's size`, async () => {

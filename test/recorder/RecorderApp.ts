@@ -122,12 +122,12 @@ export class RecorderApp {
 
   /** After a fast-forward, the encoder may still be behind. */
   async waitForFramesOnDisk(frameCount: number) {
-    const { recoverFile } = this.stores.services.audioEngine
+    const { recoverAudioFile } = this.stores.services.audioEngine
     const path = this.getAudioPath(this.takes[0])
     const copyPath = join(this.phone.sandbox.directories.cache, 'copy')
     await pollValue(async () => {
       copyFileSync(path, copyPath)
-      return (await recoverFile(copyPath)).frameCount
+      return (await recoverAudioFile(copyPath)).frameCount
     }).toBeGreaterThan(frameCount)
   }
 

@@ -50,7 +50,7 @@ Value runPeaksCommand(const AudioFiles& audioFiles, const CommandArguments& argu
 }
 
 Value runRecoverCommand(const AudioFiles& audioFiles, const CommandArguments& arguments) {
-  audioFiles.recoverFile(arguments.getPath(0));
+  audioFiles.recoverAudioFile(arguments.getPath(0));
   return runProbeCommand(audioFiles, arguments);
 }
 

@@ -66,7 +66,7 @@ async function repairAudio(
   const { takes: storedTakes, getAudioPath } = takes.getState()
   const take = storedTakes.find(({ id }) => id === activeTake.id)
   if (!take) return activeTake
-  const info = await services.audioEngine.recoverFile(getAudioPath(take))
+  const info = await services.audioEngine.recoverAudioFile(getAudioPath(take))
   return { ...activeTake, ...info }
 }
 

@@ -10,7 +10,7 @@ import type { RecorderDependencies } from './RecorderDependencies'
 async function readTakeId(audioEngine: AudioEngine, path: string) {
   try {
     const info = await audioEngine.probeFile(path).catch((error) => {
-      if (path.endsWith('.m4a')) return audioEngine.recoverFile(path)
+      if (path.endsWith('.m4a')) return audioEngine.recoverAudioFile(path)
       throw error
     })
     return info.tags?.takeId
@@ -46,7 +46,7 @@ async function recoverAudio(
       .getState()
       .getAudioPath({ ...take, filePath })
     return {
-      ...(await dependencies.services.audioEngine.recoverFile(path)),
+      ...(await dependencies.services.audioEngine.recoverAudioFile(path)),
       filePath,
     }
   }

@@ -16,7 +16,7 @@ async function rebuildOwnTake(
 ): Promise<Take> {
   if (!scan.files.has(getSidecarName(takeId, 'journal')))
     return rebuildTake(takeId, file)
-  const info = await library.services.audioEngine.recoverFile(
+  const info = await library.services.audioEngine.recoverAudioFile(
     library.directory.getFilePath(file.entry.name)
   )
   return { ...rebuildTake(takeId, { ...file, info }), status: 'recovered' }

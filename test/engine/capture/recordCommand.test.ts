@@ -16,7 +16,7 @@ import {
   FILE_EXTENSIONS,
   formatCliOptions,
   recordFile,
-  recoverFile,
+  recoverAudioFile,
 } from '../support/engineCli'
 import {
   decodeWithFfmpeg,
@@ -166,7 +166,7 @@ describe.concurrent('a take killed with SIGKILL', () => {
         child.kill('SIGKILL')
       )
       await exited
-      const { frames } = await recoverFile(path)
+      const { frames } = await recoverAudioFile(path)
 
       const sampleCount = frames * format.channels
       const [recovered, finished] = await Promise.all(

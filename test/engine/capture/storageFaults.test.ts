@@ -185,7 +185,7 @@ describe('a failed write', () => {
         'ioFailed'
       )
       host.setStorageFaults({})
-      const { frameCount } = await engine.recoverFile(request.audioPath)
+      const { frameCount } = await engine.recoverAudioFile(request.audioPath)
 
       await expectNoisePrefix(request.audioPath, frameCount)
     }

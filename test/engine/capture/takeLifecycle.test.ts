@@ -222,7 +222,9 @@ describe('an active take', () => {
   it('is never recovered', async () => {
     const { engine, request } = await startTake()
 
-    await expect(engine.recoverFile(request.audioPath)).rejects.toMatchObject({
+    await expect(
+      engine.recoverAudioFile(request.audioPath)
+    ).rejects.toMatchObject({
       code: 'fileInUse',
     })
   })
@@ -248,7 +250,7 @@ describe('an active take', () => {
     await waitForEvents('takeProgress', 2)
     await host.kill()
 
-    const info = await startEngine().engine.recoverFile(request.audioPath)
+    const info = await startEngine().engine.recoverAudioFile(request.audioPath)
     expect(info).toMatchObject({ frameCount: 9600, tags: TAGS })
     expect(readJournalFile()).toMatchObject([
       { type: 'segment', frame: 0, route: BOTTOM_ROUTE },

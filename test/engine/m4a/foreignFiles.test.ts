@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { describe, expect, it } from 'vitest'
-import { probeFile, recoverFile } from '../support/engineCli'
+import { probeFile, recoverAudioFile } from '../support/engineCli'
 import { findMismatch } from '../support/samples'
 import { generateVoice } from '../support/signals'
 import { getTestFormat } from '../support/testFormats'
@@ -111,7 +111,7 @@ describe.concurrent("another program's M4A file", () => {
         await encodeSamples(`-c:a alac ${options}`)
       ).subarray(0, 30_000)
       const path = writeM4a(bytes)
-      await expect(recoverFile(path)).rejects.toThrow(message)
+      await expect(recoverAudioFile(path)).rejects.toThrow(message)
       expect(findMismatch(readFileSync(path), bytes)).toBeNull()
     }
   )

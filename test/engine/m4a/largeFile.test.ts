@@ -1,6 +1,6 @@
 import { closeSync, openSync, readFileSync, statSync, writeSync } from 'node:fs'
 import { beforeAll, describe, expect, it } from 'vitest'
-import { probeFile, recoverFile } from '../support/engineCli'
+import { probeFile, recoverAudioFile } from '../support/engineCli'
 import { probeWithFfprobe } from '../support/referenceTools'
 import { runProgram, splitOptions } from '../support/runProgram'
 import { findMismatch, parseSampleBytes } from '../support/samples'
@@ -52,7 +52,7 @@ describe('a recovered M4A take beyond 4 GiB and 2^32 frames', () => {
 
   beforeAll(async () => {
     path = await createKilledTake()
-    await recoverFile(path)
+    await recoverAudioFile(path)
     expect(Math.min(FRAME_COUNT, statSync(path).size)).toBeGreaterThan(2 ** 32)
   })
 

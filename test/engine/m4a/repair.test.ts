@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { beforeAll, describe, expect, it } from 'vitest'
 import { TAGS, startEngine } from '../capture/support/startEngine'
-import { recoverFile } from '../support/engineCli'
+import { recoverAudioFile } from '../support/engineCli'
 import { decodeWithFfmpeg, probeWithFfprobe } from '../support/referenceTools'
 import { findMismatch } from '../support/samples'
 import { createRandom, generateVoice } from '../support/signals'
@@ -56,7 +56,7 @@ describe.each([
 
     async function expectRestoredFile(bytes: Buffer, message?: string) {
       const path = writeM4a(bytes)
-      await recoverFile(path)
+      await recoverAudioFile(path)
       expect(
         findMismatch(readFileSync(path), finishedBytes),
         message
@@ -64,7 +64,7 @@ describe.each([
     }
 
     async function expectRecoveredPrefix(path: string, frameCount: number) {
-      expect((await recoverFile(path)).frames).toBe(frameCount)
+      expect((await recoverAudioFile(path)).frames).toBe(frameCount)
       expect(
         findMismatch(
           await decodeWithFfmpeg(path),
@@ -146,7 +146,7 @@ describe.each([
       const bytes = copyWithoutMovieBox()
       bytes.write('????', bytes.lastIndexOf('pidx', getSecondChunkOffset()))
       const path = writeM4a(bytes)
-      await recoverFile(path)
+      await recoverAudioFile(path)
       expect(
         readFileSync(path).includes(bytes.subarray(getSecondChunkOffset()))
       ).toBe(true)
@@ -156,14 +156,14 @@ describe.each([
       const path = writeM4a(
         finishedBytes.subarray(0, finishedBytes.indexOf('pidx') + 650)
       )
-      expect((await recoverFile(path)).frames).toBe(0)
+      expect((await recoverAudioFile(path)).frames).toBe(0)
     })
 
     it('can be repeated after it fails on a full disk', async () => {
       const { engine, host } = startEngine()
       const path = writeM4a(copyWithoutMovieBox())
       host.setStorageFaults({ writeError: 'storageFull' })
-      await expect(engine.recoverFile(path)).rejects.toMatchObject({
+      await expect(engine.recoverAudioFile(path)).rejects.toMatchObject({
         code: 'storageFull',
       })
       await expectRestoredFile(readFileSync(path))
@@ -175,7 +175,7 @@ describe.each([
         buildBox('©nam', buildTextData('Dawn'))
       )
       const path = writeM4a(bytes)
-      await recoverFile(path)
+      await recoverAudioFile(path)
       expect(findMismatch(readFileSync(path), bytes)).toBeNull()
     })
   }

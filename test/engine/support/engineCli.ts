@@ -67,7 +67,7 @@ export function probeFile(path: string) {
   return runEngineCli(['probe', path])
 }
 
-export function recoverFile(path: string) {
+export function recoverAudioFile(path: string) {
   return runEngineCli(['recover', path])
 }
 

@@ -5,7 +5,11 @@ import { join } from 'node:path'
 import { vi } from 'vitest'
 import type { AudioFormat } from '@/types/audioFormat'
 import { ENGINE_DIRECTORY } from '../../../scripts/engineDirectory'
-import { ENGINE_CLI_PATH, formatCliOptions, recoverFile } from './engineCli'
+import {
+  ENGINE_CLI_PATH,
+  formatCliOptions,
+  recoverAudioFile,
+} from './engineCli'
 import { runProgram } from './runProgram'
 import { getSampleBytes } from './samples'
 
@@ -16,7 +20,7 @@ async function countRecoverableFrames(path: string): Promise<number> {
   const copyPath = `${path}.copy`
   try {
     await copyFile(path, copyPath)
-    return (await recoverFile(copyPath)).frames
+    return (await recoverAudioFile(copyPath)).frames
   } catch {
     return 0 // The header is not written yet.
   } finally {

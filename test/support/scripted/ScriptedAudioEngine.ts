@@ -161,7 +161,7 @@ export class ScriptedAudioEngine implements AudioEngine {
   getActiveTake = async () => structuredClone(this.take?.snapshot ?? null)
   getFreeBytes = async () => this.freeBytes
   probeFile = async (path: string) => probeToneWav(path)
-  recoverFile = async (path: string) => probeToneWav(path)
+  recoverAudioFile = async (path: string) => probeToneWav(path)
   readPeaks = async () => [TONE_AMPLITUDE]
   cancelConversion = async () => {}
 
