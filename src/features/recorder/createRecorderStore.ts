@@ -110,7 +110,11 @@ export function createRecorderStore(dependencies: RecorderDependencies) {
             audioEngine.getActiveTake(),
             audioEngine.closeAllInputs(),
             storesLoaded,
-          ])
+          ]).catch((error) => {
+            // Otherwise the Record screen would wait for its input without showing an error.
+            inputs.releaseInput()
+            throw error
+          })
           if (!snapshot) return inputs.releaseInput()
           publishTake(reattachTake(dependencies, snapshot))
           await get().refreshTake()
