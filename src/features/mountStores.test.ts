@@ -44,3 +44,10 @@ test('the next mount ends the previous recorder’s listeners', async () => {
   await services.audioEngine.pauseTake()
   expect(recorder.getState().phase).toBe('recording')
 })
+
+test('an app on other services leaves the recorder’s listeners running', async () => {
+  const { services, recorder } = await unmountDuringTake()
+  await mountApp(createScriptedServices())
+  await services.audioEngine.pauseTake()
+  expect(recorder.getState().phase).toBe('paused')
+})

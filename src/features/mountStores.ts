@@ -1,7 +1,9 @@
+import type { Services } from '@/services/Services'
 import type { Stores } from './createStores'
 import { startStores, type RunningStores } from './startStores'
 
-let runningStores: RunningStores | undefined
+/** The services outlive each mount, so they identify the app that the stores belong to. */
+const runningStoresByServices = new WeakMap<Services, RunningStores>()
 
 /**
  * Starts the stores of one mount of the app, and returns the cleanup for its unmount. Swiping the
@@ -9,7 +11,8 @@ let runningStores: RunningStores | undefined
  * watched until the next mount.
  */
 export function mountStores(stores: Stores): () => void {
-  runningStores?.stopStores()
-  runningStores = startStores(stores)
+  runningStoresByServices.get(stores.services)?.stopStores()
+  const runningStores = startStores(stores)
+  runningStoresByServices.set(stores.services, runningStores)
   return runningStores.detachStores
 }
