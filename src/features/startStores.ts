@@ -40,8 +40,11 @@ export function startStores(stores: Stores): RunningStores {
       .getState()
       .restoreRecorder(storesLoaded)
       .finally(() => stores.services.device.hideLaunchScreen())
-    await stores.recorder.getState().recoverTakes()
-    await stores.takes.getState().reconcileTakes()
+    // Recovery comes second, because a killed take may have been renamed or have lost its JSON.
+    await stores.takes
+      .getState()
+      .reconcileTakes()
+      .finally(stores.recorder.getState().recoverTakes)
     await stores.exporter.getState().sweepExports()
   }
 

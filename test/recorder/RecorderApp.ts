@@ -1,4 +1,4 @@
-import { copyFileSync } from 'node:fs'
+import { copyFileSync, existsSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect } from 'vitest'
 import { identifyRoute } from '@/features/inputs/inputDevices'
@@ -120,6 +120,12 @@ export class RecorderApp {
     await this.phone.fastForward(durationMs)
   }
 
+  /** Resolves once the take that began on the earbuds has switched to another mic. */
+  async unplugEarbuds() {
+    await this.phone.updateWorld({ hasEarbuds: false })
+    await pollValue(() => this.recorder.take.segments).toHaveLength(2)
+  }
+
   /** After a fast-forward, the encoder may still be behind. */
   async waitForFramesOnDisk(frameCount: number) {
     const { recoverAudioFile } = this.stores.services.audioEngine
@@ -135,6 +141,12 @@ export class RecorderApp {
     await this.recorder.stopTake()
     expect(this.recorder.phase, this.recorder.saveErrorMessage).toBe('idle')
     return this.takes[0]
+  }
+
+  /** Stop resolves before the audio is tagged. The removal of the journal follows that. */
+  async waitForTags(take = this.takes[0]) {
+    const journalPath = this.stores.takes.getState().getJournalPath(take.id)
+    await pollValue(() => existsSync(journalPath)).toBe(false)
   }
 
   async recordTake(durationMs = 1000) {

@@ -11,16 +11,11 @@ async function startTakeOnEarbuds(world = {}) {
   return app
 }
 
-async function unplugEarbuds(app) {
-  await app.phone.updateWorld({ hasEarbuds: false })
-  await pollValue(() => app.recorder.take.segments).toHaveLength(2)
-}
-
 test.each(PHONE_MODELS)(
   'on the %s phone, losing the earbuds adds a segment, a note and a silent toast',
   async (phoneModel) => {
     const app = await startTakeOnEarbuds({ phoneModel })
-    await unplugEarbuds(app)
+    await app.unplugEarbuds()
     expect(app.toasts.at(-1)).toMatchObject({
       message: 'Switched from Earbuds to Bottom mic',
       isSilent: true,
@@ -40,7 +35,7 @@ test.each(PHONE_MODELS)(
 
 test('the marker of a mic switch is written into the file without changing its size', async () => {
   const app = await startTakeOnEarbuds()
-  await unplugEarbuds(app)
+  await app.unplugEarbuds()
   const take = await app.stopTake()
   const path = app.getAudioPath(take)
   await pollValue(() =>
@@ -54,7 +49,7 @@ test('the marker of a mic switch is written into the file without changing its s
 test('a switch on a locked phone is notified without a sound', async () => {
   const app = await startTakeOnEarbuds()
   await app.phone.updateWorld({ isLocked: true })
-  await unplugEarbuds(app)
+  await app.unplugEarbuds()
   await pollValue(() => app.phone.getState().alerts).toMatchObject([
     { body: 'Switched from Earbuds to Bottom mic', isAudible: false },
   ])

@@ -40,8 +40,7 @@ test('recovery keeps the mic log despite a torn journal line', async () => {
     { selectedInputId: INPUT_IDS.earbuds }
   )
   await app.startTake()
-  await app.phone.updateWorld({ hasEarbuds: false })
-  await pollValue(() => app.recorder.take.segments).toHaveLength(2)
+  await app.unplugEarbuds()
   await app.phone.fastForward(1000)
   await app.phone.killApp()
   appendFileSync(
@@ -94,6 +93,19 @@ test.each([
     )
   }
 )
+
+test('a kill before the markers are written leaves them to the next launch', async () => {
+  const app = await launchApp()
+  await app.startTake()
+  await app.recorder.pauseTake()
+  const relaunch = killBeforeCall(app, 'audioEngine', 'writeTags')
+  void app.recorder.stopTake()
+  await relaunch
+  const { tags } = await app.stores.services.audioEngine.probeFile(
+    app.getAudioPath(app.takes[0])
+  )
+  expect(tags.markers).toMatchObject([{ label: 'paused' }])
+})
 
 test('a kill before the audio file exists leaves no empty take', async () => {
   const app = await launchApp()

@@ -1,6 +1,7 @@
 import type { AudioEngine, OpenStream } from '@/services/AudioEngine'
 import { hasErrorCode } from '@/services/EngineError'
 import type { InputRoute } from '@/types/inputRoute'
+import { waitMs } from '@/utils/waitMs'
 import type { ComparisonStore, RowStatus } from './createComparisonStore'
 import { createLoudnessRanking } from './createLoudnessRanking'
 import type { StreamSession } from './createStreamOwner'
@@ -35,12 +36,6 @@ export async function compareInputs(
   const { getMeter, setStatus, holdLiveRows, retainHeldRows } = store.getState()
   const ignoredInputs = new Set<InputDevice>()
   const ranking = createLoudnessRanking()
-
-  function waitMs(durationMs: number): Promise<void> {
-    return session.waitFor(
-      new Promise((resolve) => setTimeout(resolve, durationMs))
-    )
-  }
 
   /** Returns the stream only if it is on `input`, and otherwise leaves nothing open. */
   async function tryOpenInput(
@@ -130,7 +125,7 @@ export async function compareInputs(
         if (stream) startMetering(input, stream)
         if (stream || ignoredInputs.has(input)) closedInputs.delete(input)
       }
-      await waitMs(SIMULTANEOUS_ROUND_MS)
+      await session.waitFor(waitMs(SIMULTANEOUS_ROUND_MS))
       finishRound()
     }
   }
@@ -139,7 +134,7 @@ export async function compareInputs(
     const stream = await openInput(input)
     if (!stream) return false
     startMetering(input, stream)
-    await waitMs(VISIT_DURATION_MS)
+    await session.waitFor(waitMs(VISIT_DURATION_MS))
     holdLiveRows()
     await session.closeStream(stream.streamId)
     return true
@@ -153,7 +148,7 @@ export async function compareInputs(
       for (const input of candidates) {
         if (await visitInput(input)) visitCount++
       }
-      if (visitCount === 0) await waitMs(SIMULTANEOUS_ROUND_MS)
+      if (visitCount === 0) await session.waitFor(waitMs(SIMULTANEOUS_ROUND_MS))
       finishRound()
     }
   }

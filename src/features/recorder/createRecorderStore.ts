@@ -9,7 +9,7 @@ import {
   type ActiveTake,
 } from './activeTake'
 import { beginTake, reattachTake } from './beginTake'
-import { saveActiveTake } from './finishTake'
+import { saveActiveTake, tagAudioAndRemoveJournal } from './finishTake'
 import { mergeFilePeaks } from './livePeaks'
 import type { RecorderDependencies } from './RecorderDependencies'
 import { getCaptureState, isCapturePhase, type TakePhase } from './takePhase'
@@ -122,6 +122,9 @@ export function createRecorderStore(dependencies: RecorderDependencies) {
         }),
 
       async recoverTakes() {
+        for (const take of takes.getState().listTakesWithStaleTags()) {
+          await tagAudioAndRemoveJournal(dependencies, take)
+        }
         // Inside the queue, a take that is starting is either absent or already the active one.
         const killedTakes = await enqueueCommand(async () =>
           takes

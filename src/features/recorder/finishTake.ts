@@ -40,16 +40,19 @@ export function storeOutcome(
   })
 }
 
-/** Never rejects: the JSON already holds every fact, and the next launch removes a stray journal. */
+/** Never rejects: the JSON already holds every fact. */
 export async function tagAudioAndRemoveJournal(
   { services, t, takes }: RecorderDependencies,
   take: Take
 ): Promise<void> {
   const { getAudioPath, getJournalPath } = takes.getState()
-  await Promise.allSettled([
-    services.audioEngine.writeTags(getAudioPath(take), createFileTags(t, take)),
-    services.fileStore.removePath(getJournalPath(take.id)),
-  ])
+  try {
+    const tags = createFileTags(t, take)
+    await services.audioEngine.writeTags(getAudioPath(take), tags)
+    await services.fileStore.removePath(getJournalPath(take.id))
+  } catch {
+    // The journal remains, so the next launch retries.
+  }
 }
 
 /** After a failed write, the engine may not have been able to finalize the file. */

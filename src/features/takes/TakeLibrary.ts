@@ -53,7 +53,7 @@ export class TakeLibrary {
     // After the first scan, a staged file may belong to a trim in progress.
     if (!this.lastScan) {
       await Promise.allSettled(
-        findStrayFiles(files, takes).map((name) =>
+        findStrayFiles(files).map((name) =>
           fileStore.removePath(this.directory.getFilePath(name))
         )
       )

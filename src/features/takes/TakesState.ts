@@ -29,6 +29,8 @@ export type TakesState = Reconciliation & {
   getJournalPath(takeId: string): string
   /** Where new audio for a take is written before addStagedTake or replaceWithStagedAudio. */
   getStagingPath(takeId: string): string
+  /** The saved takes that had a journal at the last load, so their audio lacks its final tags. */
+  listTakesWithStaleTags(): Take[]
 
   /** Stores a take in "recording", named by the time. The engine creates its audio file. */
   createRecordingTake(options: NewTakeOptions): Promise<Take>

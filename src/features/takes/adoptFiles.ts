@@ -1,25 +1,15 @@
 import uuid from 'react-native-uuid'
 import { takeSchema, type Take } from '@/types/take'
+import type { SkippedFile } from './probeUnclaimedFiles'
 import { rebuildTake, type ProbedFile } from './storage/rebuildTake'
 import { getSidecarName } from './storage/sidecarNames'
 import type { Scan, TakeLibrary } from './TakeLibrary'
 
-/** A file in the recordings directory that gets no row. */
-export type SkippedFile = { fileName: string; error: unknown }
-
-/** A journal without its JSON means that the take was killed, so its file is finalized first. */
-async function rebuildOwnTake(
-  library: TakeLibrary,
-  scan: Scan,
-  takeId: string,
-  file: ProbedFile
-): Promise<Take> {
-  if (!scan.files.has(getSidecarName(takeId, 'journal')))
-    return rebuildTake(takeId, file)
-  const info = await library.services.audioEngine.recoverAudioFile(
-    library.directory.getFilePath(file.entry.name)
-  )
-  return { ...rebuildTake(takeId, { ...file, info }), status: 'recovered' }
+/** A take that has a journal is unfinished, so the recorder completes it with its mic log. */
+function rebuildOwnTake(scan: Scan, takeId: string, file: ProbedFile): Take {
+  const take = rebuildTake(takeId, file)
+  const hasJournal = scan.files.has(getSidecarName(takeId, 'journal'))
+  return hasJournal ? { ...take, status: 'recording' } : take
 }
 
 /** Gives each file a take, and returns the files for which that failed. */
@@ -42,7 +32,7 @@ export async function adoptFiles(
       !scan.files.has(getSidecarName(taggedId, 'json'))
     try {
       const take = isIdFree
-        ? await rebuildOwnTake(library, scan, taggedId, file)
+        ? rebuildOwnTake(scan, taggedId, file)
         : rebuildTake(uuid.v4(), file)
       await library.enqueueMutation(() => library.directory.writeTake(take))
       usedIds.add(take.id)

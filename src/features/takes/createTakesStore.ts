@@ -15,6 +15,7 @@ import {
 import { reconcileDirectory } from './reconcileDirectory'
 import { saveRenamedTake } from './saveRenamedTake'
 import { addStagedTake, replaceWithStagedAudio } from './stagedAudio'
+import { getSidecarName } from './storage/sidecarNames'
 import { getRestoredTake, markTakeDeleted, removeTakes } from './takeDeletion'
 import { TakeLibrary } from './TakeLibrary'
 import type { TakesState } from './TakesState'
@@ -81,6 +82,13 @@ export function createTakesStore(
         library.directory.getSidecarPath(takeId, 'journal'),
       getStagingPath: (takeId) =>
         library.directory.getSidecarPath(takeId, 'staged'),
+      listTakesWithStaleTags: () =>
+        library.takes.filter(
+          ({ id, status }) =>
+            (status === 'complete' || status === 'recovered') &&
+            library.lastScan?.files.has(getSidecarName(id, 'journal')) &&
+            !get().missingTakeIds.has(id)
+        ),
 
       createRecordingTake: ({ format: audioFormat, ...fields }) =>
         enqueueMutation(() => {

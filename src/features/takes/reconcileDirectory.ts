@@ -1,7 +1,6 @@
-import { hasErrorCode } from '@/services/EngineError'
-import type { DirectoryEntry } from '@/services/FileStore'
 import type { Take } from '@/types/take'
-import { adoptFiles, type SkippedFile } from './adoptFiles'
+import { adoptFiles } from './adoptFiles'
+import { probeUnclaimedFiles, type SkippedFile } from './probeUnclaimedFiles'
 import { matchesTaggedFile, matchesUntaggedFile } from './storage/fileIdentity'
 import { findMismatches } from './storage/findMismatches'
 import { getFileFields, type ProbedFile } from './storage/rebuildTake'
@@ -10,25 +9,6 @@ import type { Scan, TakeLibrary } from './TakeLibrary'
 export type Reconciliation = {
   missingTakeIds: ReadonlySet<string>
   skippedFiles: SkippedFile[]
-}
-
-async function probeFiles(library: TakeLibrary, entries: DirectoryEntry[]) {
-  const probedFiles: ProbedFile[] = []
-  const skippedFiles: SkippedFile[] = []
-  for (const entry of entries) {
-    try {
-      const info = await library.services.audioEngine.probeFile(
-        library.directory.getFilePath(entry.name)
-      )
-      // A file whose size has changed since the scan is still being copied in.
-      if (info.fileSizeBytes === entry.sizeBytes)
-        probedFiles.push({ entry, info })
-    } catch (error) {
-      if (!hasErrorCode(error, 'fileNotFound'))
-        skippedFiles.push({ fileName: entry.name, error })
-    }
-  }
-  return { probedFiles, skippedFiles }
 }
 
 /** The file of a take, after another program has renamed or modified it. */
@@ -53,16 +33,15 @@ function findChangedFile(
 
 function relinkTake(
   library: TakeLibrary,
-  takeId: string,
+  take: Take,
   file: ProbedFile
 ): Promise<Take> {
-  return library.enqueueMutation(() => {
-    const take = library.getTake(takeId)
-    const changes = matchesTaggedFile(take, file.info)
-      ? { filePath: file.entry.name, fileSizeBytes: file.entry.sizeBytes }
-      : getFileFields(takeId, file)
-    return library.saveTake({ ...take, ...changes })
-  })
+  const changes = matchesTaggedFile(take, file.info)
+    ? { filePath: file.entry.name, fileSizeBytes: file.entry.sizeBytes }
+    : getFileFields(take.id, file)
+  return library.enqueueMutation(() =>
+    library.saveTake({ ...library.getTake(take.id), ...changes })
+  )
 }
 
 /**
@@ -77,7 +56,7 @@ export async function reconcileDirectory(
     scan.takes,
     scan.files
   )
-  const { probedFiles, skippedFiles } = await probeFiles(
+  const { probedFiles, skippedFiles } = await probeUnclaimedFiles(
     library,
     unclaimedFiles
   )
@@ -88,10 +67,11 @@ export async function reconcileDirectory(
     const changedFile = findChangedFile(take, orphanFiles)
     if (changedFile) {
       orphanFiles = orphanFiles.filter((file) => file !== changedFile)
-      await relinkTake(library, take.id, changedFile).catch(() =>
+      await relinkTake(library, take, changedFile).catch(() =>
         missingTakeIds.add(take.id)
       )
-    } else {
+    } else if (take.status !== 'recording') {
+      // A take that is starting has no file yet.
       missingTakeIds.add(take.id)
     }
   }

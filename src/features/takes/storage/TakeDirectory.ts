@@ -100,15 +100,12 @@ export class TakeDirectory {
         ? matchesUntaggedFile(take, entry)
         : entry.sizeBytes === take.fileSizeBytes
     }
-    const isUnfinished = take.status === 'recording'
-    if (entry.sizeBytes === 0) return isUnfinished
+    if (entry.sizeBytes === 0) return take.status === 'recording'
     try {
       const info = await this.services.audioEngine.probeFile(
         this.getFilePath(take.filePath)
       )
-      return isUnfinished
-        ? info.tags?.takeId === take.id
-        : matchesTaggedFile(take, info)
+      return matchesTaggedFile(take, info)
     } catch (error) {
       if (hasErrorCode(error, 'ioFailed')) throw error
       return false

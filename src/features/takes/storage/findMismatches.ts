@@ -13,8 +13,9 @@ export function findMismatches(takes: Take[], files: FilesByName): Mismatches {
   const unmatchedTakes: Take[] = []
   for (const take of takes) {
     const isClaimed =
-      take.status === 'recording' ||
-      files.get(take.filePath)?.sizeBytes === take.fileSizeBytes
+      take.status === 'recording'
+        ? files.has(take.filePath)
+        : files.get(take.filePath)?.sizeBytes === take.fileSizeBytes
     if (isClaimed) claimedNames.add(take.filePath)
     else unmatchedTakes.push(take)
   }

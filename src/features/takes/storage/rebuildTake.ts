@@ -11,7 +11,12 @@ import {
 import { convertFramesToMs } from '@/utils/frameTime'
 import { createTake, formatTimestamp } from '../createTake'
 
-export type ProbedFile = { entry: DirectoryEntry; info: AudioFileInfo }
+export type ProbedFile = {
+  entry: DirectoryEntry
+  info: AudioFileInfo
+  /** The file was that of a killed take, and has just been finalized. */
+  isRepaired?: boolean
+}
 
 function rebuildSegments(
   takeId: string,
@@ -55,7 +60,10 @@ export function getFileFields(takeId: string, { entry, info }: ProbedFile) {
 }
 
 /** The take for an audio file that has no JSON. */
-export function rebuildTake(takeId: string, { entry, info }: ProbedFile): Take {
+export function rebuildTake(
+  takeId: string,
+  { entry, info, isRepaired }: ProbedFile
+): Take {
   const stem =
     entry.name.replace(/\.[^.]*$/, '').trim() || entry.name.trim() || '_'
   const segments = rebuildSegments(takeId, info)
@@ -66,7 +74,7 @@ export function rebuildTake(takeId: string, { entry, info }: ProbedFile): Take {
     createdAt:
       takeSchema.shape.createdAt.safeParse(info.tags?.startedAt).data ??
       formatTimestamp(entry.modifiedAtMs),
-    status: 'complete',
+    status: isRepaired ? 'recovered' : 'complete',
     measurementMode: info.tags?.measurementMode ?? false,
     initialInputId: segments[0]?.inputId ?? '',
     segments,
