@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { expect, test } from 'vitest'
 import { CONTAINERS } from '@/types/audioFormat'
 import { probeWithFfprobe } from '../engine/support/referenceTools'
-import { INPUT_IDS, launchApp, pollValue } from './RecorderApp'
+import { INPUT_IDS, launchApp } from './RecorderApp'
 
 async function killTake(app) {
   await app.phone.killApp()
