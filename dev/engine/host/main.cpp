@@ -79,10 +79,8 @@ class EngineHost {
   std::shared_ptr<RemoteInputBackend> backend_ = std::make_shared<RemoteInputBackend>(channel_);
   std::shared_ptr<AacCodec> aacCodec_ = std::make_shared<FfmpegAacCodec>();
   std::shared_ptr<FaultInjectingStorage> storage_ = std::make_shared<FaultInjectingStorage>();
-  std::shared_ptr<JsonListener> eventListener_ =
-      std::make_shared<JsonListener>([this](const std::string& json) {
-        channel_.sendMessage({{"type", "event"}}, json);
-      });
+  std::shared_ptr<JsonListener> eventListener_ = std::make_shared<JsonListener>(
+      [this](const std::string& json) { channel_.sendMessage({{"type", "event"}}, json); });
   Engine engine_{{.inputBackend = backend_, .aacCodec = aacCodec_, .storage = storage_}};
   PlaybackDecoder decoder_{AudioFiles(storage_, aacCodec_)};
   std::thread decoderThread_;
