@@ -193,7 +193,7 @@ export function createRecorderStore(dependencies: RecorderDependencies) {
         const library = takes.getState()
         const stored = library.takes.find(({ id }) => id === get().take?.id)
         if (!stored) return
-        // An unfinished M4A file cannot be read, so its outline stays incomplete.
+        // The file may have been renamed in the file browser, which must not disturb the take.
         const filePeaks = await audioEngine
           .readPeaks(library.getAudioPath(stored))
           .catch(() => [])

@@ -267,3 +267,20 @@ it.each(['pauseTake', 'resumeTake', 'stopTake'])(
     })
   }
 )
+
+describe('readPeaks', () => {
+  it.each(['wav', 'flac', 'alac'])(
+    'reads a running %s take',
+    async (container) => {
+      const { engine, stream, request } = await startTake({
+        format: { container },
+      })
+      stream.pushConstant(0.5, 1500)
+
+      const firstPeak = await waitUntil(
+        async () => (await engine.readPeaks(request.audioPath))[0]
+      )
+      expect(firstPeak).toBeCloseTo(0.5)
+    }
+  )
+})
