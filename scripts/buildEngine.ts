@@ -1,7 +1,8 @@
 import { spawnSync } from 'node:child_process'
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
-import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
+import { BUILD_JOB_COUNT } from './buildJobCount'
+import { exitWithError } from './exitWithError'
 import { ENGINE_DIRECTORY } from './engineDirectory'
 
 // CMake reads these only when it creates its cache.
@@ -41,10 +42,9 @@ function runCmake(cmakeArguments: string[]): void {
     return
   }
   const missing = PREREQUISITES.find(({ symptom }) => symptom.test(output))
-  console.error(
+  exitWithError(
     missing ? `Building the audio engine requires ${missing.name}.` : output
   )
-  process.exit(1)
 }
 
 function configureIfChanged(): void {
@@ -70,7 +70,5 @@ function configureIfChanged(): void {
   writeFileSync(stampPath, configuration)
 }
 
-const jobCount =
-  process.env.CMAKE_BUILD_PARALLEL_LEVEL ?? availableParallelism()
 configureIfChanged()
-runCmake(['--build', ENGINE_DIRECTORY, `-j${jobCount}`])
+runCmake(['--build', ENGINE_DIRECTORY, `-j${BUILD_JOB_COUNT}`])

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process'
-import { availableParallelism } from 'node:os'
 import path from 'node:path'
+import { BUILD_JOB_COUNT } from './buildJobCount'
+import { exitWithError } from './exitWithError'
 
 const BUILD_DIRECTORY = path.resolve('build/jni')
 const TEST_JAR_PATH = path.join(BUILD_DIRECTORY, 'tests.jar')
@@ -13,11 +14,6 @@ const KOTLIN_SOURCES = [
   `${KOTLIN_DIRECTORY}/documents/RecordingsDirectory.kt`,
   'test/jni/kotlin',
 ]
-
-function exitWithError(message: string): never {
-  console.error(message)
-  process.exit(1)
-}
 
 function runCommand(command: string, commandArguments: string[]): void {
   const result = spawnSync(command, commandArguments, { stdio: 'inherit' })
@@ -33,10 +29,8 @@ function checkPrerequisites(): void {
 }
 
 function buildNativeLibraries(): void {
-  const jobCount =
-    process.env.CMAKE_BUILD_PARALLEL_LEVEL ?? String(availableParallelism())
   runCommand('cmake', ['-S', 'test/jni', '-B', BUILD_DIRECTORY])
-  runCommand('cmake', ['--build', BUILD_DIRECTORY, '-j', jobCount])
+  runCommand('cmake', ['--build', BUILD_DIRECTORY, `-j${BUILD_JOB_COUNT}`])
 }
 
 function compileKotlin(): void {

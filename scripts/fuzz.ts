@@ -1,19 +1,15 @@
 import { spawnSync } from 'node:child_process'
 import { mkdirSync, readdirSync } from 'node:fs'
-import { availableParallelism } from 'node:os'
 import { basename, join } from 'node:path'
 import { generateSeeds } from '../test/fuzz/generateSeeds'
+import { BUILD_JOB_COUNT } from './buildJobCount'
+import { exitWithError } from './exitWithError'
 
 const BUILD_DIRECTORY = 'build/fuzz'
 const SEED_DIRECTORY = join(BUILD_DIRECTORY, 'seeds')
 const TARGETS = readdirSync('test/fuzz/targets').map((fileName) =>
   basename(fileName, '.cpp')
 )
-
-function exitWithError(message: string): never {
-  console.error(message)
-  process.exit(1)
-}
 
 /** Returns the program's output, or prints it and exits when the program fails. */
 function runOrExit(program: string, programArguments: string[]): string {
@@ -32,9 +28,7 @@ function buildTargets(): void {
     '-DCMAKE_C_COMPILER=clang',
     '-DCMAKE_CXX_COMPILER=clang++',
   ])
-  const jobCount =
-    process.env.CMAKE_BUILD_PARALLEL_LEVEL ?? availableParallelism()
-  runOrExit('cmake', ['--build', BUILD_DIRECTORY, `-j${jobCount}`])
+  runOrExit('cmake', ['--build', BUILD_DIRECTORY, `-j${BUILD_JOB_COUNT}`])
 }
 
 function runTarget(target: string, durationSeconds: string): void {
@@ -55,7 +49,7 @@ function runTarget(target: string, durationSeconds: string): void {
   console.log(`${target}: no finding in ${inputCount} inputs`)
 }
 
-async function main(): Promise<void> {
+async function runFuzzTargets(): Promise<void> {
   const [durationSeconds = '20', ...selectedTargets] = process.argv.slice(2)
   if (
     !/^[1-9]\d*$/.test(durationSeconds) ||
@@ -72,4 +66,4 @@ async function main(): Promise<void> {
   }
 }
 
-void main()
+void runFuzzTargets()

@@ -1,5 +1,7 @@
 import type { PlaybackEvent } from '@/services/AudioPlayer'
 import type { AudioFileInfo } from '@/types/audioFile'
+import { clampNumber } from '@/utils/clampNumber'
+import { convertMsToFrames } from '@/utils/frameTime'
 
 const POSITION_INTERVAL_MS = 250
 const CHUNK_SECONDS = 1
@@ -64,8 +66,8 @@ export class StreamedPlayback {
   seekTo(positionMs: number): void {
     const wasPlaying = this.queue !== null
     this.pause()
-    const frame = Math.round((positionMs * this.sampleRateHz) / 1000)
-    this.startFrame = Math.max(0, Math.min(frame, this.file.frameCount))
+    const frame = convertMsToFrames(positionMs, this.sampleRateHz)
+    this.startFrame = clampNumber(frame, 0, this.file.frameCount)
     if (wasPlaying) this.play()
   }
 

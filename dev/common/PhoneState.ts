@@ -2,13 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { NotificationContent } from '@/services/Notifier'
 import { DEFAULT_WORLD, type World } from './world'
 
-export type OpenInput = {
+type OpenInput = {
   /** A MicId, or the device id of one of the computer's microphones. */
   micId: string
   isTakeActive: boolean
 }
 
-export type ReceivedFile = {
+type ReceivedFile = {
   fileName: string
   mimeType: string
   /** The receiver's copy. Null when the file was gone before the receiver read it. */

@@ -4,6 +4,7 @@ import {
   captureSettingsSchema,
   type ComputerMicrophone,
 } from '../common/computerMicrophone'
+import { copyFloatSamples } from '../common/copyFloatSamples'
 import { PendingRequests } from '../common/PendingRequests'
 import type { CaptureRequest } from '../common/protocol'
 import type {
@@ -11,7 +12,6 @@ import type {
   ComputerCapture,
   ComputerInput,
 } from '../phone/audio/ComputerStream'
-import { copyFloatSamples } from './copyFloatSamples'
 import { listenToSocket } from './listenToSocket'
 
 /** Long enough for the page to reload. */

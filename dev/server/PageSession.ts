@@ -1,5 +1,6 @@
 import type { WebSocket } from 'ws'
 import { EngineError } from '@/services/EngineError'
+import { copyFloatSamples } from '../common/copyFloatSamples'
 import { getErrorMessage } from '../common/getErrorMessage'
 import {
   pageMessageSchema,
@@ -9,7 +10,6 @@ import {
 } from '../common/protocol'
 import type { SimulatedPhone } from '../phone/SimulatedPhone'
 import type { BrowserCaptures } from './BrowserCaptures'
-import { copyFloatSamples } from './copyFloatSamples'
 import { listenToSocket } from './listenToSocket'
 
 type SystemCall = Extract<PageMessage, { type: 'systemCall' }>

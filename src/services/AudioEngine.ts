@@ -4,6 +4,9 @@ import type { EngineEvent, TakeSnapshot } from '@/types/engineEvent'
 import type { InputPort, InputRoute } from '@/types/inputRoute'
 import type { PermissionStatus } from '@/types/permission'
 
+/** Mirrors the core's kMinFreeBytes: a take stops, and refuses to start, below this. */
+export const MIN_FREE_BYTES = 50_000_000
+
 export type InputList = {
   ports: InputPort[]
   /** How many streams may be open at once: 1 on iOS, 2 on Android. */
@@ -21,7 +24,7 @@ export type InputRequest = {
 export type OpenStream = { streamId: number; route: InputRoute }
 
 /** "inconclusive" means that a stream was silent or delivered too little audio. */
-export type StreamComparison = 'distinct' | 'identical' | 'inconclusive'
+type StreamComparison = 'distinct' | 'identical' | 'inconclusive'
 
 export type TakeRequest = {
   streamId: number
@@ -71,7 +74,7 @@ export interface AudioEngine {
   resolveFormat(format: AudioFormat): Promise<AudioFormat>
   /**
    * Records an open stream, which the take then owns and closes at its end. Rejects with
-   * "storageFull" below 50 MB. A failed start leaves no file and leaves the stream open.
+   * "storageFull" below MIN_FREE_BYTES. A failed start leaves no file and the stream open.
    */
   startTake(request: TakeRequest): Promise<TakeSnapshot>
   pauseTake(): Promise<TakeSnapshot>

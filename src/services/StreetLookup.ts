@@ -1,6 +1,6 @@
-export type Coordinates = { latitude: number; longitude: number }
+type Coordinates = { latitude: number; longitude: number }
 
-export type Position = Coordinates & {
+type Position = Coordinates & {
   accuracyMeters: number
   timestampMs: number
 }

@@ -3,7 +3,7 @@ import { audioFormatSchema } from './audioFormat'
 import { frameSchema } from './takeEvent'
 
 /** The take's facts as stored inside its audio file. */
-export const fileTagsSchema = z.object({
+const fileTagsSchema = z.object({
   takeId: z.string(),
   /** ISO 8601 local time with its UTC offset. */
   startedAt: z.string(),

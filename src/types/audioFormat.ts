@@ -23,8 +23,8 @@ export const audioFormatSchema = z.object({
 
 export type Container = z.infer<typeof containerSchema>
 export type SampleRateHz = z.infer<typeof sampleRateSchema>
-export type BitDepth = z.infer<typeof bitDepthSchema>
-export type BitrateKbps = z.infer<typeof bitrateSchema>
+type BitDepth = z.infer<typeof bitDepthSchema>
+type BitrateKbps = z.infer<typeof bitrateSchema>
 export type ChannelCount = z.infer<typeof channelCountSchema>
 export type AudioFormat = z.infer<typeof audioFormatSchema>
 

@@ -31,7 +31,7 @@ export const inputTypeSchema = z.enum([
   'usb',
 ])
 
-export const processingVerdictSchema = z.discriminatedUnion('status', [
+const processingVerdictSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('off') }),
   z.object({ status: z.literal('confirmed') }),
   z.object({
@@ -48,7 +48,7 @@ export const processingVerdictSchema = z.discriminatedUnion('status', [
   }),
 ])
 
-export const inputSegmentSchema = z.object({
+const inputSegmentSchema = z.object({
   id: z.string(),
   recordingId: z.string(),
   inputId: z.string(),

@@ -54,7 +54,7 @@ test('Delete All leaves the takes that are not deleted', async () => {
   expect(listFileNames()).toEqual([`.${take.id}.json`, 'Kept.wav'])
 })
 
-test('Delete All spares a take that is restored at the same moment', async () => {
+test('Delete All keeps a take that is restored at the same moment', async () => {
   const { take, getLibrary } = await startWithDeletedTake()
   await Promise.all([
     getLibrary().restoreTake(take.id),
@@ -63,7 +63,7 @@ test('Delete All spares a take that is restored at the same moment', async () =>
   expect(getLibrary().takes).toEqual([take])
 })
 
-test('the purge spares another file with the same name, size and format', async () => {
+test('the purge keeps another file with the same name, size and format', async () => {
   const { phone, audioPath, listFileNames, refreshAfterDays } =
     await startWithDeletedTake()
   const other = await storeTake(phone, { name: 'Other' })
@@ -73,7 +73,7 @@ test('the purge spares another file with the same name, size and format', async 
   expect(listFileNames()).toEqual(['Take.wav'])
 })
 
-test('Delete Now spares an untagged file that replaced another of the same size', async () => {
+test('Delete Now keeps an untagged file that replaced another of the same size', async () => {
   const { getPath, launchApp } = await startLibrary()
   const format = { sampleRateHz: 48000, channels: 1, bitDepth: 16 }
   await encodeWithSox(getPath('Cats.wav'), format, new Float32Array(480))

@@ -4,10 +4,8 @@ import { existsSync, symlinkSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect, test } from 'vitest'
 import { ENGINE_DIRECTORY } from '../../scripts/engineDirectory'
-import {
-  connectServices,
-  startSimulatedPhone,
-} from '../support/startSimulatedPhone'
+import { connectServices } from '../support/connectServices'
+import { startSimulatedPhone } from '../support/startSimulatedPhone'
 import { POLL_OPTIONS, startRecording } from './simulatedInputs'
 
 test('engine-host exits when its parent closes stdin', async () => {

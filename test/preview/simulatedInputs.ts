@@ -20,7 +20,7 @@ export async function openMic(
   return engine.openInput({ portId, ...defaults, ...request })
 }
 
-export function waitForEvent(
+function waitForEvent(
   engine: AudioEngine,
   isExpected: (event: EngineEvent) => boolean
 ) {

@@ -16,7 +16,7 @@ function pollJournal(engine) {
   return expect.poll(getJournal, POLL_OPTIONS)
 }
 
-test('the mic next to the sound hears it loudest', async () => {
+test('the mic next to the sound has the highest level', async () => {
   const { phone, engine } = startEngine({ sound: 'tone', toneLevelDbfs: -20 })
   expect(await measurePeaksDbfs(engine, 'bottom')).toEqual([-20])
   expect(await measurePeaksDbfs(engine, 'back')).toEqual([-35])

@@ -8,10 +8,8 @@ import type { World } from '../../dev/common/world'
 import type { SimulatedPhone } from '../../dev/phone/SimulatedPhone'
 import { decodeWithFfmpeg } from '../engine/support/referenceTools'
 import { launchStores } from '../support/launchStores'
-import {
-  connectServices,
-  startSimulatedPhone,
-} from '../support/startSimulatedPhone'
+import { connectServices } from '../support/connectServices'
+import { startSimulatedPhone } from '../support/startSimulatedPhone'
 
 export const PHONE_MODELS = ['ideal', 'ios', 'android'] as const
 
@@ -30,7 +28,7 @@ export function pollValue(getValue: () => unknown) {
 }
 
 /** The app's stores on a simulated phone with the real core, driven as the screens drive them. */
-export class RecorderApp {
+class RecorderApp {
   stores: Awaited<ReturnType<typeof launchStores>>
   /** Every toast since the latest launch. */
   toasts = []

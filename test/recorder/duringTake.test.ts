@@ -193,7 +193,7 @@ test('a take is saved under its timestamp before the street lookup names it', as
 })
 
 test.each(['wav', 'flac'])(
-  'the outline of a %s take includes what was recorded under lock',
+  'the waveform of a %s take includes what was recorded under lock',
   async (defaultContainer) => {
     const app = await launchApp({ sound: 'tone' }, { defaultContainer })
     await app.startTake()

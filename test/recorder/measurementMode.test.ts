@@ -81,7 +81,7 @@ function launchWithMicConflict() {
   )
 }
 
-test('the chosen mic wins over the mode, and the take is flagged', async () => {
+test('the chosen mic takes precedence over the mode, and the take is flagged', async () => {
   const app = await launchWithMicConflict()
   expect((await app.recordTake()).segments).toMatchObject([
     {
@@ -91,7 +91,7 @@ test('the chosen mic wins over the mode, and the take is flagged', async () => {
   ])
 })
 
-test('a conflict between mic and mode offers both ways out', async () => {
+test('a conflict between mic and mode offers both resolutions', async () => {
   const app = await launchWithMicConflict()
   await app.openRecordScreen()
   expect(app.notices[0].actions).toMatchObject([
@@ -100,7 +100,7 @@ test('a conflict between mic and mode offers both ways out', async () => {
   ])
 })
 
-test('built-in stereo gives way to the mode', async () => {
+test('the mode takes precedence over built-in stereo', async () => {
   const app = await launchApp(
     { phoneModel: 'ios' },
     { ...MODE_ON, selectedInputId: INPUT_IDS.back, preferStereo: true }
@@ -113,7 +113,7 @@ test('built-in stereo gives way to the mode', async () => {
   })
 })
 
-test('a mic that the phone ignores in every mode does not cost the mode', async () => {
+test('a mic that the phone ignores in every mode leaves the mode confirmed', async () => {
   const app = await launchApp(
     { ignoredMic: 'back' },
     { ...MODE_ON, selectedInputId: INPUT_IDS.back }

@@ -16,7 +16,7 @@ test.each(PHONE_MODELS)(
   }
 )
 
-test('a phone that hears every mic at once has every row live', async () => {
+test('a phone that captures every mic at once has every row live', async () => {
   const app = await launchApp({ hasHeadset: true, hasInterface: true })
   app.openPicker()
   await pollValue(() => Object.values(app.comparison.statuses)).toEqual(
@@ -81,7 +81,7 @@ test('a phone that stays on a headset shows no level under its built-in mics', a
   expect(app.getRowChannels('bottom')).toEqual([])
 })
 
-test('mics that answer only with processing are all compared with it', async () => {
+test('mics that are routed only with processing are all compared with it', async () => {
   const app = await launchApp({
     phoneModel: 'ios',
     isUnprocessedBottomOnly: true,

@@ -11,7 +11,7 @@ const SEQUENCE_COUNT = 4
 const STEP_COUNT = 25
 const MIC_IDS = Object.keys(INPUT_IDS)
 
-// Each mic hears the tone at its own level, so a level identifies its source. The tone is quiet
+// Each mic receives the tone at its own level, so a level identifies its source. The tone is quiet
 // enough that automatic gain always adds its maximum.
 const TONE_LEVEL_DB = -60
 const AUTOMATIC_GAIN_DB = 24

@@ -3,8 +3,6 @@ import type { World } from '../../dev/common/world'
 import { connectServices } from './connectServices'
 import { createTemporaryPhone } from './createTemporaryPhone'
 
-export { connectServices }
-
 /**
  * Starts a simulated phone that lasts until the current test ends. `services` holds every service
  * except the player and sharing, on the real core and real files. `phone` controls the world.

@@ -9,7 +9,7 @@ const BUILT_IN = {
   connectionId: '0',
 } as const
 
-/** Hears every input at once, grants every request and reports every fact. */
+/** Captures every input at once, grants every request and reports every fact. */
 export const idealPhone: PhoneModel = {
   builtInMics: [
     { ...BUILT_IN, id: 'bottom', channels: 1 },

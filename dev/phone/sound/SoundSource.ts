@@ -11,7 +11,7 @@ export type SoundClip = {
   sampleRateHz: number
 }
 
-/** A sound as a pure function of time, so that every open stream hears the same moment. */
+/** A sound as a pure function of time, so that all open streams are in phase. */
 export interface SoundSource {
   getSample(frameIndex: number, sampleRateHz: number, channel: number): number
   /** The recent peak amplitude, which automatic gain control follows. */

@@ -1,3 +1,4 @@
+import { clampNumber } from '@/utils/clampNumber'
 import type { MicId, World } from '../../common/world'
 import type { BufferFormat } from '../../host/InputBackend'
 import {
@@ -10,7 +11,7 @@ const NOISE_FLOOR_PEAK = convertDbToGain(-78)
 const AUTOMATIC_GAIN_TARGET = convertDbToGain(-9)
 const MAX_AUTOMATIC_GAIN = convertDbToGain(24)
 
-/** Positions on one axis, in dB. Wherever the sound is, no two mics hear it at the same level. */
+/** Positions on one axis, in dB. Wherever the sound is, no two mics receive it at the same level. */
 const MIC_POSITIONS_DB: Record<MicId, number> = {
   interface: -4,
   bottom: 0,
@@ -43,7 +44,7 @@ function getNoiseSample(frameIndex: number, seed: number): number {
 /** Raises quiet sound towards the target level, and leaves louder sound unchanged. */
 function getAutomaticGain(envelope: number): number {
   const gain = AUTOMATIC_GAIN_TARGET / envelope
-  return Math.max(1, Math.min(gain, MAX_AUTOMATIC_GAIN))
+  return clampNumber(gain, 1, MAX_AUTOMATIC_GAIN)
 }
 
 /** The interleaved samples that one mic delivers for one block. */
@@ -71,6 +72,6 @@ export function renderBlock(
     const noiseSeed = MIC_POSITIONS_DB[micId] * 2 + capsule
     const noise = getNoiseSample(frameIndex, noiseSeed)
     const sample = (sound * distanceGain + noise * noiseGain) * systemGain
-    return Math.max(-1, Math.min(sample, 1))
+    return clampNumber(sample, -1, 1)
   })
 }

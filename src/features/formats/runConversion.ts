@@ -1,11 +1,12 @@
 import uuid from 'react-native-uuid'
-import type { AudioEngine, ConversionRequest } from '@/services/AudioEngine'
+import {
+  MIN_FREE_BYTES,
+  type AudioEngine,
+  type ConversionRequest,
+} from '@/services/AudioEngine'
 import { EngineError } from '@/services/EngineError'
 import type { AudioFormat } from '@/types/audioFormat'
 import { estimateBytesPerSecond } from './estimateBytesPerSecond'
-
-/** A running take stops below this much free space. */
-const RESERVED_BYTES = 50_000_000
 
 type ConversionJob = Omit<ConversionRequest, 'jobId'> & {
   durationMs: number
@@ -25,7 +26,7 @@ async function checkFreeSpace(
     isTakeActive ? { ...format, container: 'wav' } : format
   )
   const requiredBytes =
-    Math.ceil((bytesPerSecond * durationMs) / 1000) + RESERVED_BYTES
+    Math.ceil((bytesPerSecond * durationMs) / 1000) + MIN_FREE_BYTES
   const freeBytes = await audioEngine.getFreeBytes(directory)
   if (freeBytes < requiredBytes) {
     throw new EngineError(

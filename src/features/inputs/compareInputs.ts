@@ -59,7 +59,7 @@ export async function compareInputs(
     }
   }
 
-  /** Prefers no automatic gain, which would even the mics out. A failure goes on the row. */
+  /** Prefers no automatic gain, which would equalize the levels. A failure sets the row status. */
   async function openInput(
     input: InputDevice
   ): Promise<OpenStream | undefined> {
@@ -67,7 +67,7 @@ export async function compareInputs(
     if (attempt.status.state === 'ignored' && isUnprocessed) {
       attempt = await tryOpenInput(input, false)
       if (attempt.stream) {
-        // This restarts the session, so that every mic is heard in the same mode.
+        // This restarts the session, so that every mic is metered in the same mode.
         retainHeldRows([])
         store.setState({ needsProcessing: true })
       }

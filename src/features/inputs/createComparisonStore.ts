@@ -6,7 +6,7 @@ export type RowStatus =
   | { state: 'live' }
   | { state: 'held'; heldAtMs: number }
   | { state: 'failed' }
-  /** The system answered with another mic. */
+  /** The system routed the stream to another mic. */
   | { state: 'ignored'; routedPort: PortIdentity }
 
 export type ComparisonScope = 'all' | 'selected'
@@ -17,12 +17,12 @@ type ComparisonResults = {
   loudestInputId: string | null
   /** The phone opened two streams, but they were not two mics. */
   hasSharedStreams: boolean
-  /** A mic answers only with the system's processing, so all are compared with it. */
+  /** A mic is routed only with the system's processing, so all are compared with it. */
   needsProcessing: boolean
 }
 
 export type ComparisonState = ComparisonResults & {
-  /** Applies where the phone hears one mic at a time. Null until the user chooses. */
+  /** Applies where the phone captures one mic at a time. Null until the user chooses. */
   scope: ComparisonScope | null
   setScope(scope: ComparisonScope): void
   getMeter(inputId: string): Meter

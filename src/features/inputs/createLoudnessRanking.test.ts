@@ -26,6 +26,6 @@ test('a round with another leader removes the mark', () => {
   expect(rankRounds(round, round, { bottom: -30, back: -20 }).at(-1)).toBeNull()
 })
 
-test('a mic heard alone is not the loudest', () => {
+test('a mic metered alone is not the loudest', () => {
   expect(rankRounds({ bottom: -20 }, { bottom: -20 })).toEqual([null, null])
 })

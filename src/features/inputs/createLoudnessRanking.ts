@@ -14,7 +14,7 @@ function findRoundWinner(sums: Map<string, PowerSum>): string | null {
 }
 
 /**
- * Readings taken in turn hear different moments, so a mic is the loudest only once it has led
+ * Readings taken in turn cover different intervals, so a mic is the loudest only once it has led
  * two rounds in a row by 3 dB.
  */
 export function createLoudnessRanking() {

@@ -116,5 +116,3 @@ export function createTakeInputStore({ services, t }: FeatureDependencies) {
     }
   })
 }
-
-export type TakeInputStore = ReturnType<typeof createTakeInputStore>

@@ -2,7 +2,7 @@ import type { AudioFormat, SampleRateHz } from '@/types/audioFormat'
 import type { InputRoute } from '@/types/inputRoute'
 
 /** The rate that limits the sound: the system's resampling adds nothing to the hardware's. */
-export function getSourceSampleRate(route: InputRoute): number {
+function getSourceSampleRate(route: InputRoute): number {
   return Math.min(route.sampleRateHz, route.hardwareSampleRateHz ?? Infinity)
 }
 

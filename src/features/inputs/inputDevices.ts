@@ -37,7 +37,7 @@ function canPortRecordStereo({ maxChannels, portKind }: InputPort): boolean {
   return maxChannels === null ? portKind === 'usb' : maxChannels >= 2
 }
 
-/** A port of `previousInputs` keeps its id, so unplugging one of two twins renames nothing. */
+/** A port of `previousInputs` keeps its id, also when an identical device is unplugged. */
 export function createInputDevices(
   t: TFunction,
   ports: InputPort[],

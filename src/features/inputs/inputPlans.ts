@@ -10,7 +10,7 @@ import type { InputChoice } from './negotiateInput'
 export type ComparisonPlan = {
   inputs: InputDevice[]
   maxOpenStreams: number
-  /** Null when the phone hears all of its inputs at once. */
+  /** Null when the phone captures all of its inputs at once. */
   scope: ComparisonScope | null
   /** The input that would be recorded in stereo, if any. */
   stereoInputId: string | null

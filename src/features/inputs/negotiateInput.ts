@@ -17,11 +17,11 @@ export type InputChoice = {
  * What the system would not grant together with measurement mode. With "mic" the stream is on the
  * chosen mic without the mode; with "stereo" it is in the mode and mono.
  */
-export type ModeConflict = 'mic' | 'stereo'
+type ModeConflict = 'mic' | 'stereo'
 
 export type NegotiatedStream = OpenStream & {
   conflict: ModeConflict | null
-  /** The answer to the full request. In a mic conflict, its mic is the one that has the mode. */
+  /** The route of the full request. In a mic conflict, its mic is the one that has the mode. */
   firstRoute: InputRoute
 }
 
@@ -78,7 +78,7 @@ export async function negotiateInput(
     if (isOnChosenMic()) return null
     await reopenStream({ unprocessed: false })
     if (isOnChosenMic()) return 'mic'
-    // The system ignores the choice in either mode, so the mode costs nothing.
+    // The system ignores the choice in either mode, so measurement mode is kept.
     await reopenStream({ unprocessed: true })
     return null
   }

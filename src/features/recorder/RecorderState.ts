@@ -18,6 +18,7 @@ export type RecorderState = {
 
   /** Reattaches to a running take once the stores have loaded. Commands wait for it. */
   restoreRecorder(storesLoaded: Promise<unknown>): Promise<void>
+  /** Completes the takes that a kill left unfinished or without their final tags. */
   recoverTakes(): Promise<void>
   /** Prompts for the microphone and for notifications. A take starts only after both. */
   requestPermissions(): Promise<void>
@@ -30,7 +31,7 @@ export type RecorderState = {
   postponeSave(): void
   /** Catches up with the engine, which sends no progress in the background. */
   refreshTake(): Promise<void>
-  /** Reads the outline of the audio that was recorded while no progress was sent. */
+  /** Reads the peaks of the audio that was recorded while no progress was sent. */
   refreshPeaks(): Promise<void>
   refreshFreeSpace(): Promise<void>
   handleEngineEvent(event: EngineEvent): void

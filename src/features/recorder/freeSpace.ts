@@ -2,8 +2,6 @@ import type { AudioFormat } from '@/types/audioFormat'
 import { estimateBytesPerSecond } from '../formats/estimateBytesPerSecond'
 
 export const LOW_SPACE_BYTES = 200_000_000
-/** The engine stops a take, and refuses to start one, below this. */
-export const MIN_FREE_BYTES = 50_000_000
 
 /** Before this, the file's reserved header would inflate the measured rate. */
 const MIN_MEASURED_SECONDS = 30

@@ -1,7 +1,7 @@
 const INITIAL_BUCKETS_PER_SECOND = 10
 const MAX_BUCKET_COUNT = 256
 
-/** The outline of a running take, in bounded memory. A span that was not reported stays at 0. */
+/** The waveform of a running take, in bounded memory. A span that was not reported stays at 0. */
 export type LivePeaks = { framesPerBucket: number; buckets: number[] }
 
 export function createLivePeaks(sampleRateHz: number): LivePeaks {

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next'
 import type { IconName } from '@/components/Icon'
 import { formatByteCount } from '@/i18n/formatByteCount'
+import { MIN_FREE_BYTES } from '@/services/AudioEngine'
 import { describeTimeline, type TimelineEntry } from '../takes/describeTimeline'
 import type { ActiveTake } from './activeTake'
-import { MIN_FREE_BYTES } from './freeSpace'
 
 export type TakeAlert = { message: string; icon: IconName }
 

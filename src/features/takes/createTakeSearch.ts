@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next'
 import type { InputSegment, Take } from '@/types/take'
+import { isPrintableAscii } from '@/utils/isPrintableAscii'
 import { getInputLabel } from './getInputLabel'
 
-const ASCII_TEXT = /^[ -~]*$/
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g
 /** Characters that Unicode does not decompose, with what people type in their place. */
 const FOLDED_CHARACTERS: Record<string, string> = {
@@ -24,8 +24,7 @@ const FOLDED_CHARACTER = new RegExp(
 
 function normalizeSearchText(text: string): string {
   const compactText = text.replace(/\s+/g, ' ').trim()
-  // normalize() is a slow platform call on Hermes, and ASCII does not need it.
-  if (ASCII_TEXT.test(compactText)) return compactText.toLowerCase()
+  if (isPrintableAscii(compactText)) return compactText.toLowerCase()
   return compactText
     .normalize('NFKD')
     .replace(COMBINING_ACCENTS, '')

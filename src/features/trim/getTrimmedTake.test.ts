@@ -42,7 +42,7 @@ test('segments are cut to the selection and shifted', () => {
   ])
 })
 
-test('a mic that is not heard in the selection is dropped', () => {
+test('a segment outside the selection is dropped', () => {
   expect(trimToSeconds(42, 50)).toMatchObject({
     initialInputId: EARBUDS.inputId,
     segments: [{ startMs: 0, gapMs: 0 }],

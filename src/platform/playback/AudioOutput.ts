@@ -1,6 +1,6 @@
 import type { PlaybackSource } from '@/services/AudioPlayer'
 
-export type OutputRequest = PlaybackSource & {
+type OutputRequest = PlaybackSource & {
   onPosition(positionMs: number): void
   onEnded(): void
 }

@@ -1,9 +1,10 @@
 import { closeSync, openSync, readFileSync, statSync, writeSync } from 'node:fs'
 import { beforeAll, describe, expect, it } from 'vitest'
+import { copyFloatSamples } from '../../../dev/common/copyFloatSamples'
 import { probeFile, recoverAudioFile } from '../support/engineCli'
 import { probeWithFfprobe } from '../support/referenceTools'
 import { runProgram, splitOptions } from '../support/runProgram'
-import { findMismatch, parseSampleBytes } from '../support/samples'
+import { findMismatch } from '../support/samples'
 import { generateNoise } from '../support/signals'
 import { buildSilentPeaks } from '../support/storedPeaks'
 import { findBoxOffset } from './support/boxes'
@@ -78,6 +79,6 @@ describe('a recovered M4A take beyond 4 GiB and 2^32 frames', () => {
       path,
       ...splitOptions('-f f32le -'),
     ])
-    expect(findMismatch(parseSampleBytes(stdout), LAST_SECOND)).toBeNull()
+    expect(findMismatch(copyFloatSamples(stdout), LAST_SECOND)).toBeNull()
   })
 })

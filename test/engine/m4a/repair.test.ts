@@ -193,7 +193,7 @@ describe('an M4A take that a tag editor rewrote', () => {
     return path
   }
 
-  it("keeps the editor's tags when ours are written", async () => {
+  it("keeps the editor's tags when the take's are written", async () => {
     const path = await tagEditedTake(startEngine().engine)
     expect((await probeWithFfprobe(path)).tags.title).toBe('Dawn')
   })

@@ -1,5 +1,6 @@
+import { copyFloatSamples } from '../../../dev/common/copyFloatSamples'
 import { runProgram, splitOptions } from './runProgram'
-import { getSampleBytes, parseSampleBytes } from './samples'
+import { getSampleBytes } from './samples'
 
 export type FfprobeReport = {
   stream: Record<string, string | number>
@@ -15,7 +16,7 @@ export async function decodeWithFfmpeg(path: string): Promise<Float32Array> {
     ...splitOptions('-f f32le -'),
   ])
   if (stderr !== '') throw new Error(`ffmpeg reported: ${stderr}`)
-  return parseSampleBytes(stdout)
+  return copyFloatSamples(stdout)
 }
 
 export async function decodeWithSox(path: string): Promise<Float32Array> {
@@ -23,7 +24,7 @@ export async function decodeWithSox(path: string): Promise<Float32Array> {
     path,
     ...splitOptions('-t f32 -'),
   ])
-  return parseSampleBytes(stdout)
+  return copyFloatSamples(stdout)
 }
 
 /** With "-" as the path, resolves with the bytes of the piped output. */

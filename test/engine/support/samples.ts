@@ -2,11 +2,6 @@ export function getSampleBytes(samples: Float32Array): Uint8Array {
   return new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength)
 }
 
-export function parseSampleBytes(bytes: Uint8Array): Float32Array {
-  // The copy aligns the bytes.
-  return new Float32Array(new Uint8Array(bytes).buffer)
-}
-
 /** Null when the samples are equal. Far quicker than a deep-equality matcher on long arrays. */
 export function findMismatch(
   actual: ArrayLike<number>,

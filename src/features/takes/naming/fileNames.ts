@@ -1,4 +1,5 @@
 import type { Container } from '@/types/audioFormat'
+import { isPrintableAscii } from '@/utils/isPrintableAscii'
 
 const EXTENSIONS: Record<Container, string> = {
   wav: '.wav',
@@ -9,14 +10,10 @@ const EXTENSIONS: Record<Container, string> = {
 const MAX_FILE_NAME_BYTES = 255
 const FORBIDDEN_ON_FAT = /[\p{Cc}\p{Cs}"*/:<>?\\|]/u
 const DOS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i
-const PRINTABLE_ASCII = /^[ -~]*$/
 
 /** Equal for names that differ only by case or Unicode normalization form. */
 export function getNameKey(name: string): string {
-  // normalize() is a slow platform call on Hermes, and ASCII does not need it.
-  return (
-    PRINTABLE_ASCII.test(name) ? name : name.normalize('NFC')
-  ).toLowerCase()
+  return (isPrintableAscii(name) ? name : name.normalize('NFC')).toLowerCase()
 }
 
 function truncateToBytes(text: string, maxByteCount: number): string {
