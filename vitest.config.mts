@@ -9,5 +9,7 @@ export default defineConfig({
     include: ['{src,modules,dev,scripts,test}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Suits real-time audio on a busy machine.
+    expect: { poll: { timeout: 30_000, interval: 10 } },
   },
 })

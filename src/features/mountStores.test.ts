@@ -3,14 +3,10 @@ import { createScriptedServices } from '../../test/support/scripted/createScript
 import { createStores } from './createStores'
 import { mountStores } from './mountStores'
 
-const POLL_OPTIONS = { timeout: 30_000 }
-
 async function mountApp(services) {
   const stores = createStores(services)
   const unmountApp = mountStores(stores)
-  await expect
-    .poll(() => stores.recorder.getState().isRecovering, POLL_OPTIONS)
-    .toBe(false)
+  await expect.poll(() => stores.recorder.getState().isRecovering).toBe(false)
   return { ...stores, unmountApp }
 }
 
@@ -32,9 +28,7 @@ test('the notification follows a take after the app unmounts', async () => {
 test('a take that stops after the app unmounts is saved', async () => {
   const { services, takes } = await unmountDuringTake()
   await services.audioEngine.stopTake()
-  await expect
-    .poll(() => services.notifier.hideTakeStatus, POLL_OPTIONS)
-    .toHaveBeenCalled()
+  await expect.poll(() => services.notifier.hideTakeStatus).toHaveBeenCalled()
   expect(takes.getState().takes).toMatchObject([{ status: 'complete' }])
 })
 

@@ -43,9 +43,7 @@ test('a file deleted while the app is in the background is marked missing on ret
   await phone.updateWorld({ foregroundApp: 'files' })
   rmSync(audioPath)
   await phone.updateWorld({ foregroundApp: 'baretake' })
-  await expect
-    .poll(() => [...getLibrary().missingTakeIds], { timeout: 30_000 })
-    .toEqual([take.id])
+  await expect.poll(() => [...getLibrary().missingTakeIds]).toEqual([take.id])
 })
 
 test('Remove deletes the JSON of a missing file', async () => {

@@ -6,7 +6,7 @@ import { expect, test } from 'vitest'
 import { ENGINE_DIRECTORY } from '../../scripts/engineDirectory'
 import { connectServices } from '../support/connectServices'
 import { startSimulatedPhone } from '../support/startSimulatedPhone'
-import { POLL_OPTIONS, startRecording } from './simulatedInputs'
+import { startRecording } from './simulatedInputs'
 
 test('engine-host exits when its parent closes stdin', async () => {
   const host = spawn(join(ENGINE_DIRECTORY, 'engine-host'))
@@ -86,7 +86,7 @@ test('a stalled write completes once the stall ends', async () => {
   const path = join(directories.recordings, 'a')
 
   const write = services.fileStore.writeTextFile(path, 'text')
-  await expect.poll(() => existsSync(`${path}.tmp`), POLL_OPTIONS).toBe(true)
+  await expect.poll(() => existsSync(`${path}.tmp`)).toBe(true)
   expect(existsSync(path)).toBe(false)
 
   await phone.updateWorld({ isStorageStalled: false })

@@ -4,8 +4,6 @@ import type { EngineEvent } from '@/types/engineEvent'
 import type { World } from '../../dev/common/world'
 import { startSimulatedPhone } from '../support/startSimulatedPhone'
 
-export const POLL_OPTIONS = { timeout: 20_000 }
-
 /** `name` is a built-in mic's position or an accessory's port name. */
 export async function openMic(
   engine: AudioEngine,

@@ -6,14 +6,13 @@ import { generateNoise } from '../engine/support/signals'
 import {
   measurePeaksDbfs,
   openMic,
-  POLL_OPTIONS,
   startEngine,
   startRecording,
 } from './simulatedInputs'
 
 function pollJournal(engine) {
   const getJournal = async () => (await engine.getActiveTake()).journal
-  return expect.poll(getJournal, POLL_OPTIONS)
+  return expect.poll(getJournal)
 }
 
 test('the mic next to the sound has the highest level', async () => {

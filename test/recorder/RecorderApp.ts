@@ -22,11 +22,6 @@ export const INPUT_IDS = {
   interface: 'usb:USB interface',
 }
 
-/** expect.poll, with a timeout that suits real-time audio on a busy machine. */
-export function pollValue(getValue: () => unknown) {
-  return expect.poll(getValue, { timeout: 30_000, interval: 10 })
-}
-
 /** The app's stores on a simulated phone with the real core, driven as the screens drive them. */
 class RecorderApp {
   stores: Awaited<ReturnType<typeof launchStores>>
@@ -107,7 +102,7 @@ class RecorderApp {
 
   async openRecordScreen() {
     const closeScreen = this.stores.inputs.addConsumer('recordScreen')
-    await pollValue(() => this.takeInput.input).not.toBeNull()
+    await expect.poll(() => this.takeInput.input).not.toBeNull()
     return closeScreen
   }
 
@@ -121,7 +116,7 @@ class RecorderApp {
   /** Resolves once the take that began on the earbuds has switched to another mic. */
   async unplugEarbuds() {
     await this.phone.updateWorld({ hasEarbuds: false })
-    await pollValue(() => this.recorder.take.segments).toHaveLength(2)
+    await expect.poll(() => this.recorder.take.segments).toHaveLength(2)
   }
 
   /** After a fast-forward, the encoder may still be behind. */
@@ -129,10 +124,12 @@ class RecorderApp {
     const { recoverAudioFile } = this.stores.services.audioEngine
     const path = this.getAudioPath(this.takes[0])
     const copyPath = join(this.phone.sandbox.directories.cache, 'copy')
-    await pollValue(async () => {
-      copyFileSync(path, copyPath)
-      return (await recoverAudioFile(copyPath)).frameCount
-    }).toBeGreaterThan(frameCount)
+    await expect
+      .poll(async () => {
+        copyFileSync(path, copyPath)
+        return (await recoverAudioFile(copyPath)).frameCount
+      })
+      .toBeGreaterThan(frameCount)
   }
 
   async stopTake() {
@@ -144,7 +141,7 @@ class RecorderApp {
   /** Stop resolves before the audio is tagged. The removal of the journal follows that. */
   async waitForTags(take = this.takes[0]) {
     const journalPath = this.stores.takes.getState().getJournalPath(take.id)
-    await pollValue(() => existsSync(journalPath)).toBe(false)
+    await expect.poll(() => existsSync(journalPath)).toBe(false)
   }
 
   async recordTake(durationMs = 1000) {

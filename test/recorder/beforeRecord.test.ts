@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { measureRmsDb } from '../engine/support/samples'
-import { INPUT_IDS, launchApp, pollValue } from './RecorderApp'
+import { INPUT_IDS, launchApp } from './RecorderApp'
 
 async function listNoticeMessages(world, settings) {
   const app = await launchApp(world, settings)
@@ -90,9 +90,9 @@ test('one tap moves a mono take to the channel that carries the sound', async ()
     { selectedInputId: INPUT_IDS.interface, defaultSampleRateHz: 96000 }
   )
   await app.openRecordScreen()
-  await pollValue(() => app.notices[0]?.message).toContain(
-    'on the right channel'
-  )
+  await expect
+    .poll(() => app.notices[0]?.message)
+    .toContain('on the right channel')
   await app.updateSettings(app.notices[0].actions[0].changes)
   const samples = await app.decodeTake(await app.recordTake())
   expect(measureRmsDb(samples)).toBeCloseTo(-23, 1)
@@ -110,9 +110,9 @@ test('a tap on Record while the input is still opening starts the take', async (
 test('Record tries a mic again that had failed to open', async () => {
   const app = await launchApp({ failingMic: 'bottom' })
   app.stores.inputs.addConsumer('recordScreen')
-  await pollValue(() => app.takeInput.errorMessage).toContain(
-    'could not be opened'
-  )
+  await expect
+    .poll(() => app.takeInput.errorMessage)
+    .toContain('could not be opened')
   await app.phone.updateWorld({ failingMic: null })
   await app.recorder.startTake()
   expect(app.recorder.phase).toBe('recording')

@@ -1,6 +1,6 @@
 import { existsSync, statSync } from 'node:fs'
 import { expect, test } from 'vitest'
-import { INPUT_IDS, launchApp, PHONE_MODELS, pollValue } from './RecorderApp'
+import { INPUT_IDS, launchApp, PHONE_MODELS } from './RecorderApp'
 
 async function startTakeOnEarbuds(world = {}) {
   const app = await launchApp(
@@ -38,11 +38,11 @@ test('the marker of a mic switch is written into the file without changing its s
   await app.unplugEarbuds()
   const take = await app.stopTake()
   const path = app.getAudioPath(take)
-  await pollValue(() =>
-    app.stores.services.audioEngine.probeFile(path)
-  ).toMatchObject({
-    tags: { markers: [{ label: 'switched from Earbuds to Bottom mic' }] },
-  })
+  await expect
+    .poll(() => app.stores.services.audioEngine.probeFile(path))
+    .toMatchObject({
+      tags: { markers: [{ label: 'switched from Earbuds to Bottom mic' }] },
+    })
   expect(statSync(path).size).toBe(take.fileSizeBytes)
 })
 
@@ -50,9 +50,11 @@ test('a switch on a locked phone is notified without a sound', async () => {
   const app = await startTakeOnEarbuds()
   await app.phone.updateWorld({ isLocked: true })
   await app.unplugEarbuds()
-  await pollValue(() => app.phone.getState().alerts).toMatchObject([
-    { body: 'Switched from Earbuds to Bottom mic', isAudible: false },
-  ])
+  await expect
+    .poll(() => app.phone.getState().alerts)
+    .toMatchObject([
+      { body: 'Switched from Earbuds to Bottom mic', isAudible: false },
+    ])
 })
 
 test.each(PHONE_MODELS)(
@@ -61,7 +63,7 @@ test.each(PHONE_MODELS)(
     const app = await launchApp({ phoneModel })
     await app.startTake()
     await app.phone.updateWorld({ interruption: 'call' })
-    await pollValue(() => app.recorder.phase).toBe('interrupted')
+    await expect.poll(() => app.recorder.phase).toBe('interrupted')
     await app.phone.updateWorld({ interruption: null })
     await app.recorder.resumeTake()
     expect(app.recorder.phase).toBe('recording')
@@ -75,17 +77,19 @@ test('an alarm turns the notification to paused and raises an audible alert', as
   const app = await launchApp()
   await app.startTake()
   await app.phone.updateWorld({ isLocked: true, interruption: 'alarm' })
-  await pollValue(() => app.phone.getState()).toMatchObject({
-    takeNotification: { title: 'Paused' },
-    alerts: [{ title: 'Recording paused', isAudible: true }],
-  })
+  await expect
+    .poll(() => app.phone.getState())
+    .toMatchObject({
+      takeNotification: { title: 'Paused' },
+      alerts: [{ title: 'Recording paused', isAudible: true }],
+    })
 })
 
 test('Resume during a call says why it failed and keeps the take', async () => {
   const app = await launchApp()
   await app.startTake()
   await app.phone.updateWorld({ interruption: 'call' })
-  await pollValue(() => app.recorder.phase).toBe('interrupted')
+  await expect.poll(() => app.recorder.phase).toBe('interrupted')
   await app.recorder.resumeTake()
   expect(app.toastText).toContain('Recording did not resume')
   expect(app.recorder.phase).toBe('interrupted')
@@ -111,11 +115,13 @@ test.each([
     const app = await launchApp()
     await app.startTake()
     await app.phone.updateWorld({ isLocked: true, inputFault })
-    await pollValue(() => app.phone.getState().alerts[0]).toMatchObject({
-      title: 'Still recording',
-      body,
-      isAudible: false,
-    })
+    await expect
+      .poll(() => app.phone.getState().alerts[0])
+      .toMatchObject({
+        title: 'Still recording',
+        body,
+        isAudible: false,
+      })
   }
 )
 
@@ -123,7 +129,7 @@ test('dropped frames are reported as a gap', async () => {
   const app = await launchApp()
   await app.startTake()
   app.phone.dropFrames(500)
-  await pollValue(() => app.toastText).toContain('Gap of 0.5 s')
+  await expect.poll(() => app.toastText).toContain('Gap of 0.5 s')
 })
 
 test('free space under 200 MB warns once in a take', async () => {
@@ -140,7 +146,7 @@ test('a take that the engine stops at 50 MB is saved and says why', async () => 
   const app = await launchApp()
   await app.startTake()
   await app.phone.updateWorld({ freeBytes: 40e6 })
-  await pollValue(() => app.recorder.phase).toBe('idle')
+  await expect.poll(() => app.recorder.phase).toBe('idle')
   expect(app.takes).toMatchObject([
     {
       status: 'complete',
@@ -159,7 +165,7 @@ test.each(['wav', 'flac', 'alac', 'aac'])(
     await app.startTake(2000)
     await app.waitForFramesOnDisk(48000)
     await app.phone.updateWorld({ writeError: 'storageFull' })
-    await pollValue(() => app.recorder.phase).toBe('saveFailed')
+    await expect.poll(() => app.recorder.phase).toBe('saveFailed')
     await app.phone.updateWorld({ writeError: null })
     const take = await app.stopTake()
     const info = await app.stores.services.audioEngine.probeFile(
@@ -178,18 +184,20 @@ test('Stop leaves no journal, no open input and no notification', async () => {
   const app = await launchApp()
   const take = await app.recordTake()
   const journalPath = app.stores.takes.getState().getJournalPath(take.id)
-  await pollValue(() => existsSync(journalPath)).toBe(false)
-  await pollValue(() => app.phone.getState()).toMatchObject({
-    openInputs: [],
-    takeNotification: null,
-    hapticCount: 0,
-  })
+  await expect.poll(() => existsSync(journalPath)).toBe(false)
+  await expect
+    .poll(() => app.phone.getState())
+    .toMatchObject({
+      openInputs: [],
+      takeNotification: null,
+      hapticCount: 0,
+    })
 })
 
 test('a take is saved under its timestamp before the street lookup names it', async () => {
   const app = await launchApp({}, { nameByStreet: true })
   expect((await app.recordTake()).name).toMatch(/^Recording /)
-  await pollValue(() => app.takes[0].name).toBe('Mill Lane')
+  await expect.poll(() => app.takes[0].name).toBe('Mill Lane')
 })
 
 test.each(['wav', 'flac'])(
@@ -201,8 +209,8 @@ test.each(['wav', 'flac'])(
     await app.phone.fastForward(10_000)
     await app.waitForFramesOnDisk(10 * 48000)
     await app.phone.updateWorld({ isLocked: false })
-    await pollValue(() =>
-      Math.min(...app.recorder.take.peaks.buckets.slice(20, 80))
-    ).toBeCloseTo(0.1, 1)
+    await expect
+      .poll(() => Math.min(...app.recorder.take.peaks.buckets.slice(20, 80)))
+      .toBeCloseTo(0.1, 1)
   }
 )

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { findMismatch, measureRmsDb } from '../engine/support/samples'
 import { generateSignal } from '../engine/support/signals'
-import { INPUT_IDS, launchApp, pollValue } from './RecorderApp'
+import { INPUT_IDS, launchApp } from './RecorderApp'
 
 const MODE_ON = { measurementModeDefault: true }
 const ONE_SECOND = { frameCount: 48000, sampleRateHz: 48000, channels: 1 }
@@ -64,9 +64,9 @@ test('a sound at -70 dBFS moves the meter, gains nothing and raises no alert', a
     MODE_ON
   )
   await app.startTake(5000)
-  await pollValue(
-    () => app.takeInput.meter.getState().channels[0]?.peakDb
-  ).toBeCloseTo(-70, 1)
+  await expect
+    .poll(() => app.takeInput.meter.getState().channels[0]?.peakDb)
+    .toBeCloseTo(-70, 1)
   expect(measureRmsDb(await app.decodeTake(await app.stopTake()))).toBeCloseTo(
     -73,
     1

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { launchApp, pollValue } from './RecorderApp'
+import { launchApp } from './RecorderApp'
 
 /**
  * A first launch on Android, which reports the app as in the background while a permission dialog
@@ -29,7 +29,7 @@ async function launchWithDialogs(microphonePromptAnswer = 'granted') {
   return {
     app,
     openDialogs,
-    waitForDialog: () => pollValue(() => openDialogs).toHaveLength(1),
+    waitForDialog: () => expect.poll(() => openDialogs).toHaveLength(1),
     answerDialog: () => openDialogs.pop()(),
     returnToApp: () => app.phone.updateWorld({ foregroundApp: 'baretake' }),
   }
@@ -55,7 +55,7 @@ describe.each(['before', 'after'])(
       app.openPicker()
       const { requestPermission } = app.stores.inputs.list.getState()
       await answerDialogs(dialogs, 1, requestPermission())
-      await pollValue(() => app.getRowChannels('bottom')).toHaveLength(1)
+      await expect.poll(() => app.getRowChannels('bottom')).toHaveLength(1)
     })
 
     test('the Record screen meters its mic', async () => {
@@ -63,18 +63,18 @@ describe.each(['before', 'after'])(
       const { app } = dialogs
       app.stores.inputs.addConsumer('recordScreen')
       await answerDialogs(dialogs, 2, app.recorder.requestPermissions())
-      await pollValue(
-        () => app.takeInput.meter.getState().channels
-      ).toHaveLength(1)
+      await expect
+        .poll(() => app.takeInput.meter.getState().channels)
+        .toHaveLength(1)
     })
 
     test('the first take gets its foreground service', async () => {
       const dialogs = await launchWithDialogs()
       const { app } = dialogs
       await answerDialogs(dialogs, 2, app.recorder.startTake())
-      await pollValue(
-        () => app.phone.getState().takeNotification
-      ).toMatchObject({ title: 'Recording' })
+      await expect
+        .poll(() => app.phone.getState().takeNotification)
+        .toMatchObject({ title: 'Recording' })
     })
 
     test('the first take is saved with its file', async () => {
@@ -108,7 +108,7 @@ test('no input is open under the notification dialog', async () => {
   await app.openRecordScreen()
   void app.recorder.requestPermissions()
   await waitForDialog()
-  await pollValue(() => app.openMicIds).toEqual([])
+  await expect.poll(() => app.openMicIds).toEqual([])
 })
 
 test('a refresh before the audio file exists does not mark the take as missing', async () => {

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest'
 import { createInputId } from '@/features/inputs/inputIdentity'
 import { judgeTakeInput } from '@/features/inputs/judgeProcessing'
 import { getMicGainDb } from '../../dev/phone/sound/renderBlock'
-import { INPUT_IDS, launchApp, PHONE_MODELS, pollValue } from './RecorderApp'
+import { INPUT_IDS, launchApp, PHONE_MODELS } from './RecorderApp'
 
 const SEED = 20270108
 const SEQUENCE_COUNT = 4
@@ -168,13 +168,13 @@ test.each(PHONE_MODELS)(
           if (delayMs > 0) await sleep(delayMs)
         }
         actions.closeScreens()
-        await pollValue(() => app.recorder.phase).not.toBe('starting')
+        await expect.poll(() => app.recorder.phase).not.toBe('starting')
         await app.recorder.stopTake()
-        await pollValue(() => app.recorder.phase).toBe('idle')
+        await expect.poll(() => app.recorder.phase).toBe('idle')
         // Longer than a mic switch, so that a stream that was still opening would show.
         await sleep(400)
 
-        await pollValue(() => app.openMicIds).toEqual([])
+        await expect.poll(() => app.openMicIds).toEqual([])
         expect(report.violations).toEqual([])
         expect(app.takes.filter(({ status }) => status !== 'complete')).toEqual(
           []

@@ -7,7 +7,7 @@ import {
 } from 'node:fs'
 import { join } from 'node:path'
 import { expect, test } from 'vitest'
-import { INPUT_IDS, launchApp, pollValue } from './RecorderApp'
+import { INPUT_IDS, launchApp } from './RecorderApp'
 
 /** Kills the app just before its next call of `method`, and resolves once it has relaunched. */
 function killBeforeCall(app, serviceName, method) {
@@ -162,7 +162,7 @@ test('a take whose save was postponed is recovered at the next launch', async ()
   const app = await launchApp()
   await app.startTake()
   await app.phone.updateWorld({ writeError: 'ioFailed' })
-  await pollValue(() => app.recorder.phase).toBe('saveFailed')
+  await expect.poll(() => app.recorder.phase).toBe('saveFailed')
   app.recorder.postponeSave()
   await app.phone.updateWorld({ writeError: null })
   await app.forceClose()
@@ -179,7 +179,9 @@ test('a new JavaScript runtime reattaches to the running take', async () => {
     recoveredTakeIds: [],
   })
   expect(app.takeInput.measurementMode).toBe(true)
-  await pollValue(() => app.takeInput.meter.getState().channels).toHaveLength(1)
+  await expect
+    .poll(() => app.takeInput.meter.getState().channels)
+    .toHaveLength(1)
   expect((await app.stopTake()).status).toBe('complete')
 })
 
@@ -188,9 +190,9 @@ test('a take that stopped while JavaScript was absent is saved and says why', as
   await app.startTake()
   app.stores.stopStores()
   await app.phone.updateWorld({ freeBytes: 40e6 })
-  await pollValue(() => app.openMicIds).toEqual([])
+  await expect.poll(() => app.openMicIds).toEqual([])
   await app.launchJavaScript()
-  await pollValue(() => app.takes).toMatchObject([{ status: 'complete' }])
+  await expect.poll(() => app.takes).toMatchObject([{ status: 'complete' }])
   expect(app.toastText).toBe('Stopped: storage was almost full')
 })
 

@@ -3,7 +3,7 @@ import { cpSync, existsSync, writeFileSync } from 'node:fs'
 import { millisecondsInHour } from 'date-fns/constants'
 import { expect, test } from 'vitest'
 import { version } from '../../package.json'
-import { INPUT_IDS, launchApp, pollValue } from '../recorder/RecorderApp'
+import { INPUT_IDS, launchApp } from '../recorder/RecorderApp'
 import { getReleasePaths, hashSamples } from './releaseFiles'
 
 const TAKE_DURATION_MS = 200
@@ -90,7 +90,7 @@ async function recordLibrary(app) {
     preferStereo: true,
     nameByStreet: true,
   })
-  await pollValue(() => app.takes[0].name).toBe('Mill Lane')
+  await expect.poll(() => app.takes[0].name).toBe('Mill Lane')
 
   await recordKilledTake(app, { defaultContainer: 'flac', preferStereo: false })
   await app.forceClose()

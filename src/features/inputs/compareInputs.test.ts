@@ -46,7 +46,7 @@ test.each(['identical', 'inconclusive'])(
     const { audioEngine, finishComparison, listStates } =
       await openPickerOnTwoStreams()
     finishComparison(result)
-    await expect.poll(listStates, { timeout: 10_000 }).toEqual(['held', 'live'])
+    await expect.poll(listStates).toEqual(['held', 'live'])
     expect(audioEngine.openStreams.size).toBe(1)
   }
 )
@@ -56,7 +56,7 @@ test('two streams that end up on one mic during the comparison are visited in tu
     await openPickerOnTwoStreams()
   audioEngine.emitRouteChange(1, 'front')
   finishComparison('distinct')
-  await expect.poll(listStates, { timeout: 10_000 }).toEqual(['held', 'live'])
+  await expect.poll(listStates).toEqual(['held', 'live'])
 })
 
 test('a stream that the system moves to another mic stops feeding its row', async () => {

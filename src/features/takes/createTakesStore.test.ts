@@ -17,9 +17,7 @@ async function launchScriptedApp() {
     services.audioEngine.recordFrames(480)
     await recorder.getState().stopTake()
     // The journal is the last file that saving touches.
-    await expect
-      .poll(() => listFileNames().join(), { timeout: 30_000 })
-      .not.toContain('.journal')
+    await expect.poll(() => listFileNames().join()).not.toContain('.journal')
     return recorder.getState().lastSavedTakeId
   }
 
