@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@/services/EngineError'
 import type { TakeSnapshot } from '@/types/engineEvent'
 import type { Take } from '@/types/take'
 import { convertFramesToMs } from '@/utils/frameTime'
@@ -50,8 +51,10 @@ export async function tagAudioAndRemoveJournal(
     const tags = createFileTags(t, take)
     await services.audioEngine.writeTags(getAudioPath(take), tags)
     await services.fileStore.removePath(getJournalPath(take.id))
-  } catch {
-    // The journal remains, so the next launch retries.
+  } catch (error) {
+    // The journal remains, so the next launch retries. A refresh finds a renamed file.
+    if (hasErrorCode(error, 'fileNotFound'))
+      void takes.getState().refreshTakes()
   }
 }
 
