@@ -46,6 +46,16 @@ test('a deleted take is purged after 30 days', async () => {
   expect(listFileNames()).toEqual([])
 })
 
+test('the purge runs on a return to the foreground', async () => {
+  const { phone, listFileNames } = await startWithDeletedTake()
+  await phone.updateWorld({
+    isLocked: true,
+    clockOffsetMs: 31 * millisecondsInDay,
+  })
+  await phone.updateWorld({ isLocked: false })
+  await expect.poll(listFileNames).toEqual([])
+})
+
 test('Delete All leaves the takes that are not deleted', async () => {
   const { phone, getLibrary, listFileNames } = await startWithDeletedTake()
   const { take } = await storeTake(phone, { name: 'Kept' })

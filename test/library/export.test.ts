@@ -81,6 +81,14 @@ test('an export has an id of its own', async () => {
   expect(tags.takeId).not.toBe(take.id)
 })
 
+test('a dismissed save dialog is not reported as saved', async () => {
+  const { services, toasts, exporter, exportAs } = await startExport()
+  services.fileSharing.saveResult = 'cancelled'
+  await exportAs({}, 'files')
+  expect(exporter.getState().job.state).toBe('cancelled')
+  expect(toasts.getState().toasts).toEqual([])
+})
+
 test('sharing after saving reuses the converted file', async () => {
   const { exportAs } = await startExport()
   expect(await exportAs({}, 'files')).toEqual(await exportAs({}, 'share'))

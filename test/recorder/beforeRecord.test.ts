@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { measureRmsDb } from '../engine/support/samples'
-import { INPUT_IDS, launchApp } from './RecorderApp'
+import { INPUT_IDS, launchApp, PHONE_MODELS } from './RecorderApp'
 
 async function listNoticeMessages(world, settings) {
   const app = await launchApp(world, settings)
@@ -38,6 +38,27 @@ test('a take is labelled by the routed mic, not the chosen one', async () => {
   })
 })
 
+test.each(PHONE_MODELS)(
+  'on the %s phone, the route and level of the earbuds show before Record',
+  async (phoneModel) => {
+    const app = await launchApp(
+      {
+        phoneModel,
+        hasEarbuds: true,
+        sound: 'tone',
+        toneLevelDbfs: -6,
+        soundPosition: 'earbuds',
+      },
+      { selectedInputId: INPUT_IDS.earbuds }
+    )
+    await app.openRecordScreen()
+    expect(app.takeInput.input.route.portName).toBe('Earbuds')
+    await expect
+      .poll(() => app.takeInput.meter.getState().channels[0]?.peakDb)
+      .toBeCloseTo(-6, 0)
+  }
+)
+
 test('AAC in measurement mode is called lossy', async () => {
   const settings = { measurementModeDefault: true, defaultContainer: 'aac' }
   expect(await listNoticeMessages({}, settings)).toEqual([
@@ -65,6 +86,18 @@ test('an interface at 44.1 kHz is reopened at that rate instead of being resampl
   expect(app.takeInput.input).toMatchObject({
     route: { sampleRateHz: 44100 },
     format: { sampleRateHz: 44100 },
+  })
+})
+
+test('the take of an interface at 44.1 kHz states its rate', async () => {
+  const app = await launchApp(
+    { phoneModel: 'android', hasInterface: true, interfaceSampleRateHz: 44100 },
+    { selectedInputId: INPUT_IDS.interface }
+  )
+  expect(await app.recordTake()).toMatchObject({
+    sampleRateHz: 44100,
+    notes:
+      'The mic does not run at 48 kHz. The file is 44.1 kHz, the nearest rate.',
   })
 })
 

@@ -1,4 +1,4 @@
-import { existsSync, statSync } from 'node:fs'
+import { existsSync, renameSync, statSync } from 'node:fs'
 import { expect, test } from 'vitest'
 import { INPUT_IDS, launchApp, PHONE_MODELS } from './RecorderApp'
 
@@ -106,6 +106,44 @@ test('a pause adds nothing to the duration', async () => {
   expect(await app.decodeTake(take)).toHaveLength(take.frameCount)
 })
 
+test('after 30 s, a 60 s pause and 10 s, the timer, the row and the file agree', async () => {
+  const app = await launchApp({}, { defaultContainer: 'wav' })
+  const startTimeMs = performance.now()
+  await app.startTake(30_000)
+  await app.recorder.pauseTake()
+  await app.phone.fastForward(60_000)
+  await app.recorder.resumeTake()
+  await app.phone.fastForward(10_000)
+  await app.recorder.pauseTake()
+  // The mic also delivers audio in real time, in blocks of 10 ms.
+  const maxDurationMs = 40_010 + performance.now() - startTimeMs
+  const timerFrameCount = app.recorder.take.frameCount
+  const take = await app.stopTake()
+  expect(take.durationMs).toBeGreaterThanOrEqual(40_000)
+  expect(take.durationMs).toBeLessThanOrEqual(maxDurationMs)
+  expect(take.frameCount).toBe(timerFrameCount)
+  expect(await app.decodeTake(take)).toHaveLength(timerFrameCount)
+})
+
+test('the timer stops while the input delivers no buffers', async () => {
+  const app = await launchApp()
+  await app.startTake()
+  await app.phone.updateWorld({ inputFault: 'noBuffers' })
+  await expect.poll(() => app.toastText).toBe('The mic stopped sending audio')
+  await app.phone.fastForward(1000)
+  await app.recorder.refreshTake()
+  const { frameCount, events } = app.recorder.take
+  expect(events[0]).toEqual({ type: 'noBuffers', frame: frameCount })
+})
+
+test('a call that only silences the input is noted as an interruption', async () => {
+  const app = await launchApp({ phoneModel: 'android' })
+  await app.startTake()
+  await app.phone.updateWorld({ interruption: 'silenced' })
+  await expect.poll(() => app.recorder.phase).toBe('interrupted')
+  expect((await app.stopTake()).notes).toMatch(/^00:\d\d .*silenced/)
+})
+
 test.each([
   ['zeros', 'The mic went silent'],
   ['noBuffers', 'The mic stopped sending audio'],
@@ -177,6 +215,20 @@ test.each(['wav', 'flac', 'alac', 'aac'])(
       fileSizeBytes: info.fileSizeBytes,
     })
     expect((await app.decodeTake(take)).length).toBeGreaterThan(48000)
+  }
+)
+
+test.each(['wav', 'flac', 'alac'])(
+  'a %s file renamed in the file browser during its take is saved under that name',
+  async (defaultContainer) => {
+    const app = await launchApp({}, { defaultContainer })
+    await app.startTake()
+    const filePath = `Moved ${app.takes[0].filePath}`
+    renameSync(app.getAudioPath(app.takes[0]), app.getAudioPath({ filePath }))
+    await app.stopTake()
+    await expect
+      .poll(() => app.takes)
+      .toMatchObject([{ status: 'complete', filePath }])
   }
 )
 

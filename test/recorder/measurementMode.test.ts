@@ -38,6 +38,33 @@ test.each(['wav', 'flac', 'alac'])(
   }
 )
 
+test('a 20 dB step reaches an AAC file as 20 dB', async () => {
+  const app = await launchApp(
+    { phoneModel: 'ios', sound: 'tone', toneLevelDbfs: -40 },
+    { ...MODE_ON, defaultContainer: 'aac' }
+  )
+  await app.startTake()
+  await app.phone.updateWorld({ toneLevelDbfs: -20 })
+  await app.phone.fastForward(1000)
+  const samples = await app.decodeTake(await app.stopTake())
+  const quietDb = measureRmsDb(samples.subarray(12000, 36000))
+  const loudDb = measureRmsDb(samples.subarray(-36000, -12000))
+  expect(loudDb - quietDb).toBeCloseTo(20, 1)
+})
+
+test('each segment gets the verdict of its own route', async () => {
+  const app = await launchApp(
+    { hasEarbuds: true },
+    { ...MODE_ON, selectedInputId: INPUT_IDS.earbuds }
+  )
+  await app.startTake()
+  await app.unplugEarbuds()
+  expect((await app.stopTake()).segments).toMatchObject([
+    { verdict: { status: 'mayApply', reason: 'bluetooth' } },
+    { verdict: { status: 'confirmed' } },
+  ])
+})
+
 test.each([
   ['ideal', { status: 'confirmed' }],
   ['ios', { status: 'confirmed' }],

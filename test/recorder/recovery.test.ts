@@ -65,6 +65,28 @@ test('a killed take without its journal still names its mic', async () => {
   ])
 })
 
+test('a killed take is recovered after the system clears the cache', async () => {
+  const app = await launchApp()
+  await app.startTake(2000)
+  await app.waitForFramesOnDisk(48000)
+  await app.phone.killApp()
+  rmSync(app.phone.sandbox.directories.cache, { recursive: true })
+  await app.forceClose()
+  expect(app.takes).toMatchObject([{ status: 'recovered' }])
+  expect((await app.decodeTake(app.takes[0])).length).toBeGreaterThan(48000)
+})
+
+test('a killed take whose audio was removed is marked missing, not announced', async () => {
+  const app = await launchApp()
+  await app.startTake()
+  await app.phone.killApp()
+  const [take] = app.takes
+  rmSync(app.getAudioPath(take))
+  await app.forceClose()
+  expect([...app.stores.takes.getState().missingTakeIds]).toEqual([take.id])
+  expect(app.recorder.recoveredTakeIds).toEqual([])
+})
+
 test('a second launch leaves a recovered take as it is', async () => {
   const app = await launchApp()
   await app.startTake()

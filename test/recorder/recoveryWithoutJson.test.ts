@@ -90,7 +90,8 @@ test.each(['wav', 'flac', 'alac'])(
     const take = await app.recordTake()
     await app.waitForTags()
     const bytes = readFileSync(app.getAudioPath(take))
-    const copyPath = app.getAudioPath({ filePath: `Copy of ${take.filePath}` })
+    await app.stores.takes.getState().discardTake(take.id)
+    const copyPath = app.getAudioPath(take)
     writeFileSync(copyPath, bytes.subarray(0, 30_000))
     const { audioEngine } = app.stores.services
     const { probeFile } = audioEngine

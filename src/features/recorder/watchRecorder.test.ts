@@ -54,3 +54,19 @@ test('a start that fails stops the foreground service', async () => {
   await commands.startTake()
   expect(notifier.hideTakeStatus).toHaveBeenCalledAfter(notifier.showTakeStatus)
 })
+
+test('the background timer notifies low space while the phone is locked', async () => {
+  const { audioEngine, clock, commands, device, notifier } =
+    await launchRecorder()
+  await commands.startTake()
+  device.setInForeground(false)
+  audioEngine.freeBytes = 150e6
+  const [handleTick] = clock.startBackgroundInterval.mock.lastCall
+  await handleTick()
+  expect(notifier.showAlert).toHaveBeenCalledExactlyOnceWith(
+    expect.objectContaining({
+      body: expect.stringContaining('Low on space'),
+      isAudible: false,
+    })
+  )
+})
