@@ -27,7 +27,6 @@ export type PhoneState = {
   takeNotification: NotificationContent | null
   alerts: (NotificationContent & { isAudible: boolean })[]
   receivedFiles: ReceivedFile[]
-  hapticCount: number
 }
 
 export type PhoneStore = StoreApi<PhoneState>
@@ -42,6 +41,5 @@ export function createPhoneStore(): PhoneStore {
     takeNotification: null,
     alerts: [],
     receivedFiles: [],
-    hapticCount: 0,
   }))
 }

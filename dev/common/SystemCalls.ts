@@ -24,7 +24,6 @@ export type SystemCalls = Pick<CoreModule, 'executeCommand'> &
     decodeFrames(range: FrameRange): Promise<Uint8Array>
     shareFile(file: SharedFile): Promise<void>
     openSystemApp(name: 'settings' | 'files'): Promise<void>
-    triggerHaptic(): Promise<void>
   }
 
 export type SystemEvent =

@@ -37,7 +37,6 @@ function createDevice(
       }),
     openAppSettings: () => callSystem('openSystemApp', 'settings'),
     openRecordingsDirectory: () => callSystem('openSystemApp', 'files'),
-    triggerHaptic: () => void callSystem('triggerHaptic'),
     // The simulated phone has no launch screen.
     hideLaunchScreen: () => {},
   }

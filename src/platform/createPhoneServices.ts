@@ -7,7 +7,6 @@ import * as AudioApi from 'react-native-audio-api'
 import BackgroundTimer from 'react-native-background-timer'
 import BlobUtil from 'react-native-blob-util'
 import BootSplash from 'react-native-bootsplash'
-import HapticFeedback from 'react-native-haptic-feedback'
 import { getLocales } from 'react-native-localize'
 import Share from 'react-native-share'
 import type { Services } from '@/services/Services'
@@ -45,7 +44,6 @@ export function createPhoneServices() {
       openAppSettings: () => Linking.openSettings(),
       openRecordingsDirectory: () =>
         client.callPlatform((module) => module.openRecordingsDirectory()),
-      triggerHaptic: () => HapticFeedback.trigger('impactLight'),
       hideLaunchScreen: () => void BootSplash.hide({ fade: true }),
     },
     fileSharing: createFileSharing({

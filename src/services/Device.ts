@@ -8,7 +8,5 @@ export interface Device {
   openAppSettings(): Promise<void>
   /** Shows the recordings directory in the system file browser. */
   openRecordingsDirectory(): Promise<void>
-  /** Must not be called while capturing, or the vibration would be recorded. */
-  triggerHaptic(): void
   hideLaunchScreen(): void
 }

@@ -242,7 +242,6 @@ test('Stop leaves no journal, no open input and no notification', async () => {
     .toMatchObject({
       openInputs: [],
       takeNotification: null,
-      hapticCount: 0,
     })
 })
 

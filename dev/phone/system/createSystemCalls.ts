@@ -50,7 +50,5 @@ export function createSystemCalls(
 
     shareFile: (file) => receiveSharedFile(file, store, sandbox),
     openSystemApp: async (name) => updateWorld(store, { foregroundApp: name }),
-    triggerHaptic: async () =>
-      store.setState(({ hapticCount }) => ({ hapticCount: hapticCount + 1 })),
   }
 }

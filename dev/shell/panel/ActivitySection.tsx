@@ -3,15 +3,13 @@ import { usePhoneState } from '../SocketContext'
 import { PanelSection } from './PanelSection'
 
 export function ActivitySection() {
-  const { openInputs, hapticCount, receivedFiles } = usePhoneState()
+  const { openInputs, receivedFiles } = usePhoneState()
   const receivedFile = receivedFiles.at(-1)
   return (
     <PanelSection title="What the phone sees">
       <dl>
         <dt>Open inputs</dt>
         <dd>{openInputs.length}</dd>
-        <dt>Vibrations</dt>
-        <dd>{hapticCount}</dd>
       </dl>
       {receivedFile && (
         <p className={receivedFile.copyPath ? 'hint' : 'error'}>

@@ -21,7 +21,6 @@ function createDevice() {
       foregroundChanges.addListener(listener).remove,
     openAppSettings: vi.fn(async () => {}),
     openRecordingsDirectory: vi.fn(async () => {}),
-    triggerHaptic: vi.fn(),
     hideLaunchScreen: vi.fn(),
   }
 }
