@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { addLivePeak, createLivePeaks } from './livePeaks'
 
-test('a three-hour outline stays bounded and keeps a single peak in position', () => {
+test('a three-hour waveform stays bounded and keeps a single peak in position', () => {
   const updateCount = 3 * 3600 * 10
   let peaks = createLivePeaks(48000)
   for (let index = 1; index <= updateCount; index++) {
