@@ -69,7 +69,7 @@ Value RemoteInputBackend::callParent(const Value::Object& header) {
   channel_.sendMessage(header);
   std::unique_lock lock(replyMutex_);
   replyArrived_.wait(lock, [this] { return reply_.has_value(); });
-  return *std::exchange(reply_, std::nullopt);
+  return std::exchange(reply_, std::nullopt).value_or(Value());
 }
 
 }  // namespace baretake
