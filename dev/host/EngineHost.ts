@@ -85,6 +85,11 @@ export class EngineHost {
     })
   }
 
+  /** How many bytes of the file a power loss would keep. */
+  async getSyncedSize(path: string): Promise<number> {
+    return Number(String(await this.sendRequest('getSyncedSize', { path })))
+  }
+
   /** Resolves once the core's sinks have received every buffer and report sent so far. */
   async flushMessages(): Promise<void> {
     await this.sendRequest('flushMessages', {})

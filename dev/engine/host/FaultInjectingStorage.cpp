@@ -8,8 +8,8 @@ namespace baretake {
 
 class FaultInjectingStorage::FaultInjectingFile : public File {
  public:
-  FaultInjectingFile(FaultInjectingStorage& storage, std::shared_ptr<File> file)
-      : storage_(storage), file_(std::move(file)) {}
+  FaultInjectingFile(FaultInjectingStorage& storage, std::string path, std::shared_ptr<File> file)
+      : storage_(storage), path_(std::move(path)), file_(std::move(file)) {}
 
   size_t readAt(uint64_t offset, std::span<uint8_t> destination) override {
     return file_->readAt(offset, destination);
@@ -28,16 +28,20 @@ class FaultInjectingStorage::FaultInjectingFile : public File {
 
   void sync() override {
     storage_.reserveWrite(0);
+    const uint64_t size = file_->getSize();
     file_->sync();
+    const std::lock_guard lock(storage_.mutex_);
+    storage_.syncedSizes_[path_] = size;
   }
 
  private:
   FaultInjectingStorage& storage_;
+  std::string path_;
   std::shared_ptr<File> file_;
 };
 
 std::shared_ptr<File> FaultInjectingStorage::openFile(const std::string& path, OpenMode mode) {
-  return std::make_shared<FaultInjectingFile>(*this, PosixStorage::openFile(path, mode));
+  return std::make_shared<FaultInjectingFile>(*this, path, PosixStorage::openFile(path, mode));
 }
 
 uint64_t FaultInjectingStorage::getFreeBytes(const std::string& directory) {
@@ -50,6 +54,11 @@ void FaultInjectingStorage::setFaults(const StorageFaults& faults) {
   const std::lock_guard lock(mutex_);
   faults_ = faults;
   faultsChanged_.notify_all();
+}
+
+uint64_t FaultInjectingStorage::getSyncedSize(const std::string& path) {
+  const std::lock_guard lock(mutex_);
+  return syncedSizes_[path];
 }
 
 void FaultInjectingStorage::reserveWrite(uint64_t addedByteCount) {

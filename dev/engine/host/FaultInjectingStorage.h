@@ -2,6 +2,7 @@
 
 #include <condition_variable>
 #include <cstdint>
+#include <map>
 #include <memory>
 #include <mutex>
 #include <optional>
@@ -27,6 +28,9 @@ class FaultInjectingStorage : public PosixStorage {
 
   void setFaults(const StorageFaults& faults);
 
+  // How much of the file a power loss would keep: its size at its last sync.
+  uint64_t getSyncedSize(const std::string& path);
+
  private:
   class FaultInjectingFile;
 
@@ -36,6 +40,7 @@ class FaultInjectingStorage : public PosixStorage {
   std::mutex mutex_;
   std::condition_variable faultsChanged_;
   StorageFaults faults_;
+  std::map<std::string, uint64_t> syncedSizes_;
 };
 
 }  // namespace baretake

@@ -41,6 +41,9 @@ class EngineHost {
       executeCommand(header);
     } else if (type == "setStorageFaults") {
       storage_->setFaults(parseStorageFaults(header));
+    } else if (type == "getSyncedSize") {
+      const uint64_t size = storage_->getSyncedSize(header["path"].asString());
+      sendReply(header["requestId"].asInt(), std::to_string(size));
     } else if (type == "decoderCall") {
       enqueueDecoderCall(header);
     } else if (type == "flushMessages") {

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { describe, expect, it } from 'vitest'
 import { decodeWithFfmpeg } from '../support/referenceTools'
 import { findMismatch } from '../support/samples'
@@ -7,6 +8,31 @@ import { BOTTOM_ROUTE, STEREO_ROUTE } from './support/ScriptedInputBackend'
 import { prepareTake, startTake, waitUntil } from './support/startEngine'
 
 const listGaps = ({ journal }) => journal.filter(({ type }) => type === 'gap')
+
+describe('a power loss', () => {
+  it('keeps each whole second of a running take', async () => {
+    const { host, stream, request } = await startTake()
+    const bytesPerSecond = 48000 * 3
+
+    for (const seconds of [1, 2, 3]) {
+      stream.pushConstant(0.25, 1000)
+      await expect
+        .poll(() => host.getSyncedSize(request.audioPath))
+        .toBeGreaterThan(seconds * bytesPerSecond)
+      // Checkpoints less than 250 ms apart share a sync.
+      await sleep(300)
+    }
+  })
+
+  it('keeps the journal of a running take', async () => {
+    const { host, stream, request } = await startTake()
+    stream.pushConstant(0.25, 1000)
+
+    await expect
+      .poll(() => host.getSyncedSize(request.journalPath))
+      .toBeGreaterThan(0)
+  })
+})
 
 describe('a storage stall', () => {
   async function recordDuringStall(durationSeconds: number, options?) {
