@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from './Button'
 import { ButtonRow, halfWidthStyle } from './ButtonRow'
 import { createThemedStyles, radii, spacing } from './theme'
@@ -16,6 +17,8 @@ type DialogProps = {
   children?: ReactNode
   isDestructive?: boolean
   isBusy?: boolean
+  /** Keeps the card clear of the keyboard, and still while the keyboard opens. */
+  isTopAligned?: boolean
 }
 
 /** Visible while mounted. */
@@ -29,9 +32,15 @@ export function Dialog({
   children,
   isDestructive = false,
   isBusy = false,
+  isTopAligned = false,
 }: DialogProps) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const safeAreaPadding = {
+    paddingTop: insets.top + spacing.xl,
+    paddingBottom: insets.bottom + spacing.xl,
+  }
   return (
     <Modal
       aria-label={title}
@@ -44,9 +53,18 @@ export function Dialog({
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
+          contentContainerStyle={[
+            styles.scrollContent,
+            safeAreaPadding,
+            isTopAligned && styles.topAligned,
+          ]}
         >
-          <View onAccessibilityEscape={onCancel} style={styles.card}>
+          <View
+            // If flattened, the card is no ancestor of its content and never gets the escape gesture.
+            collapsable={false}
+            onAccessibilityEscape={onCancel}
+            style={styles.card}
+          >
             <Typography role="heading" variant="title">
               {title}
             </Typography>
@@ -85,8 +103,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    paddingVertical: 2 * spacing.xl,
   },
+  topAligned: { justifyContent: 'flex-start' },
   card: {
     width: '100%',
     maxWidth: 420,

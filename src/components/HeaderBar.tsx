@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -6,6 +5,7 @@ import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { MIN_TOUCH_SIZE, spacing } from './theme'
 import { Typography } from './Typography'
+import { useGoBack } from './useGoBack'
 
 type HeaderBarProps = {
   title: string | ReactElement
@@ -20,13 +20,10 @@ export function HeaderBar({
   action,
 }: HeaderBarProps) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
+  const goBack = useGoBack()
   return (
     <View style={styles.bar}>
-      <IconButton
-        accessibleName={t(`common.${dismissal}`)}
-        onPress={navigation.goBack}
-      >
+      <IconButton accessibleName={t(`common.${dismissal}`)} onPress={goBack}>
         <Icon
           name={dismissal === 'back' ? 'arrow-left' : 'chevron-down'}
           size={24}
@@ -56,7 +53,7 @@ const styles = StyleSheet.create({
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
   title: { flex: 1 },
   action: { minWidth: MIN_TOUCH_SIZE },

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
@@ -15,6 +14,7 @@ import { ScrollContent } from './ScrollContent'
 import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from './theme'
 import { ToastList } from './toast/ToastList'
 import { Typography } from './Typography'
+import { useGoBack } from './useGoBack'
 
 const ENTRY_OFFSET = 120
 const DISMISS_DISTANCE = 80
@@ -26,15 +26,10 @@ export function Sheet({ title, subtitle, children }: SheetProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const navigation = useNavigation()
+  const handleClose = useGoBack()
   const offsetY = useSharedValue(ENTRY_OFFSET)
 
   useEffect(() => offsetY.set(withTiming(0, { duration: 200 })), [offsetY])
-
-  function handleClose() {
-    // A second tap during the exit animation must not close the screen below.
-    if (navigation.isFocused()) navigation.goBack()
-  }
 
   const dragGesture = usePanGesture({
     activeOffsetY: 10,

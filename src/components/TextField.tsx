@@ -1,4 +1,10 @@
-import { TextInput, View, type TextInputProps } from 'react-native'
+import { useEffect } from 'react'
+import {
+  AccessibilityInfo,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native'
 import {
   createThemedStyles,
   fonts,
@@ -18,6 +24,12 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps) {
   const colors = useColors()
   const styles = useStyles()
   const hasError = error !== undefined
+
+  // role="alert" announces nothing on iOS or Android.
+  useEffect(() => {
+    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error)
+  }, [error])
+
   return (
     <View style={styles.field}>
       <Typography aria-hidden variant="captionLabel" color="muted">

@@ -58,6 +58,7 @@ export function TextInputDialog({
         confirmLabel={t('common.discard')}
         cancelLabel={t('common.keepEditing')}
         isDestructive
+        isTopAligned
         onConfirm={onClose}
         onCancel={() => setPhase('editing')}
       />
@@ -67,6 +68,7 @@ export function TextInputDialog({
     <Dialog
       title={title}
       confirmLabel={t('common.save')}
+      isTopAligned
       isBusy={phase === 'saving'}
       onConfirm={handleSubmit}
       onCancel={handleCancel}

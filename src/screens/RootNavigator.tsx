@@ -28,7 +28,12 @@ export function RootNavigator() {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="TakeDetail" component={TakeDetailScreen} />
+        <Stack.Screen
+          name="TakeDetail"
+          component={TakeDetailScreen}
+          // From iOS 26, a rightward drag anywhere goes back, which would compete with scrubbing.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen
           name="Trim"
           component={TrimScreen}

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View, type ViewProps } from 'react-native'
 import { Icon, type IconName } from '@/components/Icon'
 import { createThemedStyles, radii, spacing } from '@/components/theme'
 import { Typography } from '@/components/Typography'
@@ -12,12 +12,22 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'settings',
 }
 
+// iOS has no trait for "tablist" or "tab": VoiceOver reads the buttons of a "tabbar" as tabs.
+const IS_IOS = Platform.OS === 'ios'
+const BAR_ROLE_PROPS: ViewProps = IS_IOS
+  ? { accessibilityRole: 'tabbar' }
+  : { role: 'tablist' }
+
 /** Grows with the text size, which the navigator's own fixed-height bar does not. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...BAR_ROLE_PROPS}
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes
         const label = t(`common.tabs.${name}`)
@@ -26,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={IS_IOS ? 'button' : 'tab'}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { useColors } from '@/components/theme'
@@ -22,26 +22,30 @@ export function ListPlaceholder({
 
   if (hasTakes) {
     const cause = hasQuery ? 'noResults' : 'noFavourites'
+    // The wrapper keeps the message at the top of the list, above the keyboard.
     return (
-      <EmptyState
-        icon={hasQuery ? 'search' : 'star'}
-        title={t(`library.list.${cause}.title`)}
-        message={t(`library.list.${cause}.message`)}
-        action={
-          <Button
-            label={t('library.list.showAll')}
-            variant="brandTint"
-            isCompact
-            onPress={onShowAll}
-          />
-        }
-      />
+      <View>
+        <EmptyState
+          icon={hasQuery ? 'search' : 'star'}
+          title={t(`library.list.${cause}.title`)}
+          message={t(`library.list.${cause}.message`)}
+          action={
+            <Button
+              label={t('library.list.showAll')}
+              variant="brandTint"
+              isCompact
+              onPress={onShowAll}
+            />
+          }
+        />
+      </View>
     )
   }
   if (loadStatus === 'loading') {
     return (
       <ActivityIndicator
-        aria-label={t('library.list.loading')}
+        accessible
+        accessibilityLabel={t('library.list.loading')}
         color={colors.brand}
         style={styles.spinner}
       />

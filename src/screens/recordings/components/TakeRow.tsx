@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Keyboard, Pressable, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import { Icon } from '@/components/Icon'
@@ -26,7 +26,9 @@ export function TakeRow({ take }: { take: Take }) {
   )
 
   function handlePress() {
-    if (!isSwiping()) navigation.navigate('TakeDetail', { takeId: take.id })
+    if (isSwiping()) return
+    Keyboard.dismiss()
+    navigation.navigate('TakeDetail', { takeId: take.id })
   }
 
   return (

@@ -52,16 +52,17 @@ export function Scrubber({
   const convertToMs = (fraction: number) =>
     Math.round(clampNumber(fraction, 0, 1) * take.durationMs)
   const dragGesture = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-4, 4],
+    disableReanimated: true,
+    activeOffsetX: [-8, 8],
+    failOffsetY: [-8, 8],
     onUpdate: ({ x }) => setDraggedMs(convertToMs(x / width)),
-    onDeactivate: ({ x }) => {
-      playback.seekTo(convertToMs(x / width))
+    onDeactivate: ({ x, canceled }) => {
+      if (!canceled) playback.seekTo(convertToMs(x / width))
       setDraggedMs(null)
     },
   })
   const tapGesture = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     onActivate: ({ x }) => playback.seekTo(convertToMs(x / width)),
   })
   const gesture = useCompetingGestures(dragGesture, tapGesture)

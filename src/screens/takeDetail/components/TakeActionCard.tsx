@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 import { ActionCard } from '@/components/ActionCard'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
+import { useGoBack } from '@/components/useGoBack'
 import { useTakeActions } from '@/features/takes/useTakeActions'
 import { getStepFrameCount } from '@/features/trim/trimRange'
 import type { Take } from '@/types/take'
@@ -16,6 +17,7 @@ type TakeActionCardProps = { take: Take; isFileMissing: boolean }
 export function TakeActionCard({ take, isFileMissing }: TakeActionCardProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const goBack = useGoBack()
   const { deleteTake, removeMissingTake } = useTakeActions()
   const { width, fontScale } = useWindowDimensions()
   const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS
@@ -24,7 +26,7 @@ export function TakeActionCard({ take, isFileMissing }: TakeActionCardProps) {
     const hasSucceeded = await (isFileMissing
       ? removeMissingTake(take)
       : deleteTake(take))
-    if (hasSucceeded && navigation.isFocused()) navigation.goBack()
+    if (hasSucceeded) goBack()
   }
 
   if (isFileMissing) {

@@ -1,7 +1,7 @@
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
-import { useSharedValue } from 'react-native-reanimated'
 import { getAdjustableProps } from '@/components/getAdjustableProps'
 import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '@/components/theme'
 import { getStepFrameCount, type RangeEdge } from '@/features/trim/trimRange'
@@ -29,14 +29,16 @@ export function TrimHandle({
   const styles = useStyles()
   const frame = range[edge]
   const pointsPerFrame = waveformWidth / take.frameCount
-  const dragOrigin = useSharedValue({ frame: 0, absoluteX: 0 })
+  const dragOrigin = useRef({ frame: 0, absoluteX: 0 })
 
   const dragGesture = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: 1,
-    onBegin: ({ absoluteX }) => dragOrigin.set({ frame, absoluteX }),
+    onBegin: ({ absoluteX }) => {
+      dragOrigin.current = { frame, absoluteX }
+    },
     onUpdate: ({ absoluteX }) => {
-      const origin = dragOrigin.get()
+      const origin = dragOrigin.current
       onMoveEdge(
         edge,
         origin.frame + (absoluteX - origin.absoluteX) / pointsPerFrame
