@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { FontScaleLimit } from './FontScaleLimit'
 import { createThemedStyles, MAX_CONTENT_WIDTH } from './theme'
 import { ToastList } from './toast/ToastList'
 
@@ -29,12 +30,12 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaPadding]}>
       <View style={styles.column}>
-        {header}
+        <FontScaleLimit>{header}</FontScaleLimit>
         <View style={styles.body}>
           {children}
           <ToastList />
         </View>
-        {footer}
+        <FontScaleLimit>{footer}</FontScaleLimit>
       </View>
     </View>
   )

@@ -8,6 +8,8 @@ import {
 } from './theme'
 import { Typography } from './Typography'
 
+const MAX_SEGMENTS_PER_ROW = 4
+
 type SegmentedControlProps<Value> = {
   accessibleName: string
   values: readonly Value[]
@@ -43,6 +45,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(value)}
             style={({ pressed }) => [
               styles.segment,
+              values.length > MAX_SEGMENTS_PER_ROW && styles.gridSegment,
               pressed && styles.pressed,
               isSelected && styles.selected,
             ]}
@@ -81,6 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.line,
     borderRadius: radii.field,
   },
+  gridSegment: { minWidth: `${100 / MAX_SEGMENTS_PER_ROW - 1}%` },
   pressed: { backgroundColor: colors.wash },
   selected: { backgroundColor: colors.canvas },
 }))

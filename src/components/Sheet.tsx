@@ -10,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 import { Button } from './Button'
+import { FontScaleLimit } from './FontScaleLimit'
 import { ScrollContent } from './ScrollContent'
 import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from './theme'
 import { ToastList } from './toast/ToastList'
@@ -60,22 +61,24 @@ export function Sheet({ title, subtitle, children }: SheetProps) {
           <View>
             <View style={styles.handle} />
             <View style={styles.header}>
-              <View style={styles.titles}>
-                <Typography role="heading" variant="title">
-                  {title}
-                </Typography>
-                {subtitle !== undefined && (
-                  <Typography variant="caption" color="muted">
-                    {subtitle}
+              <FontScaleLimit>
+                <View style={styles.titles}>
+                  <Typography role="heading" variant="title">
+                    {title}
                   </Typography>
-                )}
-              </View>
-              <Button
-                label={t('common.done')}
-                variant="brandText"
-                isCompact
-                onPress={handleClose}
-              />
+                  {subtitle !== undefined && (
+                    <Typography variant="caption" color="muted">
+                      {subtitle}
+                    </Typography>
+                  )}
+                </View>
+                <Button
+                  label={t('common.done')}
+                  variant="brandText"
+                  isCompact
+                  onPress={handleClose}
+                />
+              </FontScaleLimit>
             </View>
           </View>
         </GestureDetector>

@@ -63,7 +63,7 @@ export function SwitchRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 2 },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,

@@ -9,12 +9,7 @@ export function TabHeader({ title, leading, action }: TabHeaderProps) {
   return (
     <View style={styles.header}>
       {leading}
-      <Typography
-        role="heading"
-        variant="pageTitle"
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
+      <Typography role="heading" variant="pageTitle" style={styles.title}>
         {title}
       </Typography>
       {action}

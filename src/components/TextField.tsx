@@ -8,12 +8,13 @@ import {
 import {
   createThemedStyles,
   fonts,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
   useColors,
 } from './theme'
-import { MAX_FONT_SCALE, Typography } from './Typography'
+import { Typography } from './Typography'
 
 type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string

@@ -1,7 +1,7 @@
+import { useContext } from 'react'
 import { StyleSheet, Text, type TextProps } from 'react-native'
+import { MaxFontScaleContext } from './FontScaleLimit'
 import { fonts, useColors, type ColorName } from './theme'
-
-export const MAX_FONT_SCALE = 2
 
 type TypographyProps = TextProps & {
   variant?: keyof typeof variants
@@ -17,9 +17,10 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const colors = useColors()
+  const maxFontScale = useContext(MaxFontScaleContext)
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         variants[variant],

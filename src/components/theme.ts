@@ -71,6 +71,8 @@ export const fonts = {
 
 export const MIN_TOUCH_SIZE = 44
 export const MAX_CONTENT_WIDTH = 640
+export const MAX_FONT_SCALE = 2
+export const MAX_FIXED_FONT_SCALE = 1.35
 export const DISABLED_OPACITY = 0.45
 
 export function useIsDarkTheme(): boolean {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native'
 import { HeaderBar } from '@/components/HeaderBar'
 import { Screen } from '@/components/Screen'
 import { ScrollContent } from '@/components/ScrollContent'
+import { useSizeClass } from '@/components/useSizeClass'
 import { useInputConsumer, useInputList } from '@/features/inputs/useInputs'
 import { useRecorder } from '@/features/recorder/useRecorder'
 import type { StackScreenProps } from '@/navigation/types'
@@ -22,6 +23,7 @@ import { TransportCard } from './record/components/TransportCard'
 export function RecordScreen({ navigation }: StackScreenProps<'Record'>) {
   const { t } = useTranslation()
   const isFocused = useIsFocused()
+  const { isShort } = useSizeClass()
   const { inputs } = useInputList()
   const hasTake = useRecorder((state) => state.take !== null)
   const requestPermissions = useRecorder((state) => state.requestPermissions)
@@ -62,11 +64,13 @@ export function RecordScreen({ navigation }: StackScreenProps<'Record'>) {
     >
       <ScrollContent contentContainerStyle={styles.content}>
         <SourceButtons isOutlined />
+        {/* On a short screen the meter comes first, so that no notice or toast hides it. */}
+        {isShort && <LevelSection />}
         {hasTake ? <TakeNotices /> : <ReadyNotices />}
         <LowSpaceNotice />
         <TakeStatus />
         <LiveTimeline />
-        <LevelSection />
+        {!isShort && <LevelSection />}
         <MeasurementSection />
       </ScrollContent>
     </Screen>

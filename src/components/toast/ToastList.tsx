@@ -2,7 +2,12 @@ import { useIsFocused } from '@react-navigation/native'
 import { useContext } from 'react'
 import { View } from 'react-native'
 import { Icon } from '../Icon'
-import { createThemedStyles, radii, spacing } from '../theme'
+import {
+  createThemedStyles,
+  MAX_FIXED_FONT_SCALE,
+  radii,
+  spacing,
+} from '../theme'
 import { Typography } from '../Typography'
 import { ToastsContext } from './ToastProvider'
 
@@ -18,7 +23,12 @@ export function ToastList() {
       {toasts.map(({ id, icon, message }) => (
         <View key={id} style={styles.toast}>
           <Icon name={icon} size={18} color="canvas" />
-          <Typography variant="label" color="canvas" style={styles.message}>
+          <Typography
+            variant="label"
+            color="canvas"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            style={styles.message}
+          >
             {message}
           </Typography>
         </View>

@@ -2,7 +2,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
 import { Platform, Pressable, View, type ViewProps } from 'react-native'
 import { Icon, type IconName } from '@/components/Icon'
-import { createThemedStyles, radii, spacing } from '@/components/theme'
+import {
+  createThemedStyles,
+  MAX_FIXED_FONT_SCALE,
+  radii,
+  spacing,
+} from '@/components/theme'
 import { Typography } from '@/components/Typography'
 import type { TabRoutes } from '@/navigation/types'
 
@@ -47,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               variant="tabLabel"
               color={color}
               isCentered
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             >
               {label}
             </Typography>

@@ -3,11 +3,13 @@ import { View } from 'react-native'
 import { Section } from '@/components/Section'
 import { createThemedStyles, spacing } from '@/components/theme'
 import { Typography } from '@/components/Typography'
+import { useSizeClass } from '@/components/useSizeClass'
 import type { ReportRow } from '@/features/inputs/createInputReport'
 
 function TableRow({ fact, asked, granted, isRefused }: ReportRow) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { isNarrow } = useSizeClass()
   const label = t(`inputs.report.facts.${fact}`)
   const grantedText = granted ?? t('inputs.report.unknown')
   const reportedColor = isRefused ? 'cautionInk' : 'ink'
@@ -22,7 +24,11 @@ function TableRow({ fact, asked, granted, isRefused }: ReportRow) {
       })}
       style={[styles.row, styles.ruled]}
     >
-      <Typography variant="caption" color="muted" style={styles.cell}>
+      <Typography
+        variant="caption"
+        color="muted"
+        style={isNarrow ? styles.fullWidthCell : styles.cell}
+      >
         {label}
       </Typography>
       <Typography variant="caption" style={styles.cell}>
@@ -42,10 +48,12 @@ function TableRow({ fact, asked, granted, isRefused }: ReportRow) {
 export function ReportTable({ rows }: { rows: ReportRow[] }) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { isNarrow } = useSizeClass()
   return (
     <Section>
       <View aria-hidden style={styles.row}>
-        {['', t('inputs.report.asked'), t('inputs.report.granted')].map(
+        {!isNarrow && <View style={styles.cell} />}
+        {[t('inputs.report.asked'), t('inputs.report.granted')].map(
           (heading) => (
             <Typography
               key={heading}
@@ -69,11 +77,12 @@ export function ReportTable({ rows }: { rows: ReportRow[] }) {
 
 const useStyles = createThemedStyles((colors) => ({
   rows: { gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   ruled: {
     paddingTop: spacing.sm,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
   cell: { flex: 1 },
+  fullWidthCell: { width: '100%' },
 }))

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native'
 import { Icon, type IconName } from '@/components/Icon'
 import { createThemedStyles, radii, spacing } from '@/components/theme'
 import { Typography } from '@/components/Typography'
+import { useSizeClass } from '@/components/useSizeClass'
 import type { RowStatus } from '@/features/inputs/createComparisonStore'
 import { identifyRoute, type InputDevice } from '@/features/inputs/inputDevices'
 import { useComparison, useInputList } from '@/features/inputs/useInputs'
@@ -59,6 +60,7 @@ function describeFault(
 export function MicRow({ input, isSelected, canMeter }: MicRowProps) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { isNarrow } = useSizeClass()
   const { updateSettings } = useSettings()
   const { inputs } = useInputList()
   const status = useComparison((state) => state.statuses[input.id])
@@ -108,7 +110,7 @@ export function MicRow({ input, isSelected, canMeter }: MicRowProps) {
                   </Typography>
                 )}
               </View>
-              {hasMeter && <PeakFigure meter={meter} />}
+              {hasMeter && !isNarrow && <PeakFigure meter={meter} />}
             </View>
             <View style={styles.line}>
               <Typography
@@ -118,8 +120,16 @@ export function MicRow({ input, isSelected, canMeter }: MicRowProps) {
               >
                 {joinFacts(...facts)}
               </Typography>
-              {hasMeter && <RmsFigure meter={meter} status={status} />}
+              {hasMeter && !isNarrow && (
+                <RmsFigure meter={meter} status={status} />
+              )}
             </View>
+            {hasMeter && isNarrow && (
+              <>
+                <PeakFigure meter={meter} />
+                <RmsFigure meter={meter} status={status} />
+              </>
+            )}
             {remark !== null && (
               <Typography
                 variant="caption"

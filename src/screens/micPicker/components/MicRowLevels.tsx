@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 import type { Meter } from '@/components/meter/createMeter'
 import { LevelMeter } from '@/components/meter/LevelMeter'
@@ -16,24 +16,33 @@ import { formatDecibels } from '@/i18n/formatDecibels'
 export const ROW_METER_HEIGHT = 10
 
 const AGE_REFRESH_INTERVAL_MS = 500
-/** The figures share a line with the mic's name, which gets the room at large text sizes. */
-const MAX_FIGURE_SCALE = 1.2
+const PEAK_WIDTH = 86
+const RMS_WIDTH = 120
+/** The largest scale at which the RMS figure fits on one line of the narrowest phone. */
+const MAX_FIGURE_SCALE = 1.75
 
 type MeterProps = { meter: Meter }
+
+/** Reserves a figure's width, so that a changing level never rewraps the text beside it. */
+function useReservedWidth(unscaledWidth: number) {
+  const { fontScale } = useWindowDimensions()
+  return { minWidth: unscaledWidth * Math.min(fontScale, MAX_FIGURE_SCALE) }
+}
 
 export function PeakFigure({ meter }: MeterProps) {
   const { t } = useTranslation()
   const peakDb = useStore(meter, ({ figures }) =>
     getHighestLevel(figures, 'peakDb')
   )
+  const level = formatDecibels(t, peakDb)
+  const reservedWidth = useReservedWidth(PEAK_WIDTH)
   return (
     <Typography
       variant="figure"
       maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-      style={useStyles().peak}
+      style={[useStyles().peak, reservedWidth]}
     >
-      {peakDb !== null &&
-        t('inputs.peakFigure', { level: formatDecibels(t, peakDb) })}
+      {peakDb === null ? level : t('inputs.peakFigure', { level })}
     </Typography>
   )
 }
@@ -61,6 +70,7 @@ export function RmsFigure({
   )
   const heldAtMs = status?.state === 'held' ? status.heldAtMs : null
   const seconds = useAgeSeconds(heldAtMs)
+  const reservedWidth = useReservedWidth(RMS_WIDTH)
 
   function describeReading(): string {
     if (rmsDb === null) return t('inputs.waiting')
@@ -75,7 +85,7 @@ export function RmsFigure({
       variant="caption"
       color="muted"
       maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-      style={useStyles().rms}
+      style={[useStyles().rms, reservedWidth]}
     >
       {describeReading()}
     </Typography>
@@ -103,11 +113,9 @@ export function MicRowMeter({ meter, micName, isHeld }: MicRowMeterProps) {
   )
 }
 
-// The figures have minimum widths, so that a changing level never rewraps the text beside it.
 const useStyles = createThemedStyles((colors) => ({
-  peak: { minWidth: 86, lineHeight: 22, textAlign: 'right' },
+  peak: { lineHeight: 22, textAlign: 'right' },
   rms: {
-    minWidth: 120,
     fontSize: 12,
     fontVariant: ['tabular-nums'],
     textAlign: 'right',

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button'
 import { ButtonRow, halfWidthStyle } from '@/components/ButtonRow'
 import { spacing } from '@/components/theme'
 import { Typography } from '@/components/Typography'
+import { useSizeClass } from '@/components/useSizeClass'
 import { getDaysLeft } from '@/features/takes/getDaysLeft'
 import { summarizeInputs } from '@/features/takes/summarizeInputs'
 import { useTakeActions } from '@/features/takes/useTakeActions'
@@ -22,13 +23,14 @@ export const DeletedTakeRow = memo(function DeletedTakeRow({
   onDeleteNow,
 }: DeletedTakeRowProps) {
   const { t } = useTranslation()
+  const { isNarrow } = useSizeClass()
   const { restoreTake } = useTakeActions()
   const daysLeft = getDaysLeft(take, useCurrentDate())
   const { name } = take
   return (
     <View style={styles.row}>
-      <View accessible style={styles.summary}>
-        <View style={styles.titles}>
+      <View accessible style={!isNarrow && styles.summary}>
+        <View style={!isNarrow && styles.titles}>
           <Typography variant="rowTitle" numberOfLines={2}>
             {name}
           </Typography>
@@ -41,7 +43,6 @@ export const DeletedTakeRow = memo(function DeletedTakeRow({
         </View>
         <Typography
           color={daysLeft <= CAUTION_DAYS_LEFT ? 'cautionInk' : 'muted'}
-          style={styles.daysLeft}
         >
           {t('library.deleted.daysLeft', { count: daysLeft })}
         </Typography>
@@ -77,5 +78,4 @@ const styles = StyleSheet.create({
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  daysLeft: { maxWidth: '40%', textAlign: 'right' },
 })

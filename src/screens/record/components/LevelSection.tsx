@@ -75,7 +75,7 @@ export function LevelSection() {
       <LevelMeter
         meter={meter}
         micName={micName}
-        height={26}
+        height={32}
         recordedChannelIndex={recordedChannelIndex}
       />
       <MeterScaleLabels />

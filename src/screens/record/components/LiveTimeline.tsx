@@ -14,7 +14,6 @@ import {
 import { useRecorder } from '@/features/recorder/useRecorder'
 import { describeTimeline, isIncident } from '@/features/takes/describeTimeline'
 
-const MAX_WAVEFORM_HEIGHT = 150
 /** Keeps the head of a marker at the take's end inside the drawing. */
 const MAX_MARKER_POSITION = 0.98
 
@@ -42,7 +41,7 @@ function useIncidentFrames(): number[] {
   }, [t, source])
 }
 
-/** The whole take so far, with a red marker at each switch or fault. It takes the spare height. */
+/** The whole take so far, with a red marker at each switch or fault. It shrinks for notices. */
 export function LiveTimeline() {
   const [height, setHeight] = useState(0)
   const peaks = useRecorder(({ take }) => take?.peaks)
@@ -65,10 +64,10 @@ export function LiveTimeline() {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={styles.timeline}
     >
-      <View style={[StyleSheet.absoluteFill, styles.centered]}>
+      <View style={StyleSheet.absoluteFill}>
         <Waveform
           barHeights={createBarHeights(buckets)}
-          height={Math.min(height, MAX_WAVEFORM_HEIGHT)}
+          height={height}
           markerPositions={markerPositions}
           color={isRecording ? 'muted' : 'idle'}
         />
@@ -78,6 +77,5 @@ export function LiveTimeline() {
 }
 
 const styles = StyleSheet.create({
-  timeline: { flexGrow: 3, minHeight: 40 },
-  centered: { justifyContent: 'center' },
+  timeline: { flexGrow: 1, minHeight: 40, maxHeight: 112 },
 })

@@ -14,7 +14,7 @@ type NoticeProps = {
   actions?: { label: string; onPress: () => void }[]
 }
 
-/** Smaller than a Banner, since several may stand above the meter at once. */
+/** Smaller than a Banner, since several may be shown at once. */
 export function Notice({
   message,
   isCaution = true,
@@ -84,6 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.cautionTint,
   },
   pressed: { backgroundColor: colors.cautionTintPressed },

@@ -1,4 +1,4 @@
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native'
+import { Pressable } from 'react-native'
 import { Icon, type IconName } from '@/components/Icon'
 import {
   createThemedStyles,
@@ -15,7 +15,6 @@ type SourceButtonProps = {
   isOutlined: boolean
   onPress: () => void
   icon?: IconName
-  style?: StyleProp<ViewStyle>
 }
 
 /** A locked button does not fade, since its value describes the take. */
@@ -26,7 +25,6 @@ export function SourceButton({
   isOutlined,
   onPress,
   icon,
-  style,
 }: SourceButtonProps) {
   const styles = useStyles()
   return (
@@ -38,13 +36,13 @@ export function SourceButton({
       style={({ pressed }) => [
         styles.button,
         isOutlined && styles.outlined,
-        style,
         pressed && styles.pressed,
       ]}
     >
       {icon && <Icon name={icon} size={17} color="brand" />}
       <Typography
         variant="label"
+        isCentered={isOutlined}
         numberOfLines={isOutlined ? 2 : 1}
         style={styles.value}
       >

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/components/theme'
 import { useCurrentMicName } from '@/features/inputs/useInputs'
 import {
@@ -10,9 +10,6 @@ import {
 import { formatAudioFormat } from '@/i18n/formatAudioFormat'
 import { SourceButton } from './SourceButton'
 
-/** A long name stays inside its button. With less room than this, the format moves below. */
-const MIN_MIC_WIDTH = 110
-
 /** The mic and the format, each opening its sheet. Outlined on the Record screen. */
 export function SourceButtons({
   isOutlined = false,
@@ -20,7 +17,6 @@ export function SourceButtons({
   isOutlined?: boolean
 }) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
   const navigation = useNavigation()
   const isLocked = useIsTakeActive()
   const micName = useCurrentMicName()
@@ -34,7 +30,6 @@ export function SourceButtons({
         isLocked={isLocked}
         onPress={() => navigation.navigate('MicPicker')}
         isOutlined={isOutlined}
-        style={{ flexGrow: 1, flexBasis: MIN_MIC_WIDTH * fontScale }}
       />
       <SourceButton
         value={formatAudioFormat(t, format)}
@@ -48,6 +43,12 @@ export function SourceButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
-  outlinedRow: { gap: spacing.sm },
+  // A long mic name takes the whole line, and the format moves below it.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  outlinedRow: { rowGap: spacing.sm },
 })

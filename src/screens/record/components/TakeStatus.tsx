@@ -66,7 +66,6 @@ export function TakeStatus() {
       role="timer"
       aria-label={t('recorder.elapsedTime')}
       {...getQuietValueProps(t, `${timecode}, ${statusText}. ${spaceLeftText}`)}
-      style={styles.container}
     >
       {/* TalkBack would speak each change of this text. */}
       <View
@@ -105,7 +104,6 @@ export function TakeStatus() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flexGrow: 1, justifyContent: 'flex-end' },
   status: { alignItems: 'center', paddingTop: spacing.sm },
   phase: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: {

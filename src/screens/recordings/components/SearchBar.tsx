@@ -6,12 +6,13 @@ import { StarIcon } from '@/components/StarIcon'
 import {
   createThemedStyles,
   fonts,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
   useColors,
 } from '@/components/theme'
-import { MAX_FONT_SCALE } from '@/components/Typography'
+import { useSizeClass } from '@/components/useSizeClass'
 
 type SearchBarProps = {
   query: string
@@ -29,6 +30,7 @@ export function SearchBar({
   onFocus,
 }: SearchBarProps) {
   const { t } = useTranslation()
+  const { isNarrow } = useSizeClass()
   const colors = useColors()
   const styles = useStyles()
   return (
@@ -41,7 +43,9 @@ export function SearchBar({
           role="searchbox"
           aria-label={t('library.list.search')}
           value={query}
-          placeholder={t('library.list.searchPlaceholder')}
+          placeholder={t(
+            isNarrow ? 'library.list.search' : 'library.list.searchPlaceholder'
+          )}
           placeholderTextColor={colors.muted}
           autoCapitalize="none"
           autoCorrect={false}

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton'
 import { StarIcon } from '@/components/StarIcon'
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/components/theme'
 import { Typography } from '@/components/Typography'
+import { useSizeClass } from '@/components/useSizeClass'
 import { useTakeActions } from '@/features/takes/useTakeActions'
 import { formatAudioFormat } from '@/i18n/formatAudioFormat'
 import { formatDuration } from '@/i18n/formatDuration'
@@ -17,6 +18,7 @@ import { useSwipeToDelete } from './useSwipeToDelete'
 
 export function TakeRow({ take }: { take: Take }) {
   const { t } = useTranslation()
+  const { isNarrow } = useSizeClass()
   const navigation = useNavigation()
   const styles = useStyles()
   const rowStyles = useRowStyles()
@@ -46,6 +48,7 @@ export function TakeRow({ take }: { take: Take }) {
             onPress={handlePress}
             style={({ pressed }) => [
               rowStyles.row,
+              isNarrow && rowStyles.stacked,
               styles.besideStar,
               pressed && rowStyles.pressed,
             ]}

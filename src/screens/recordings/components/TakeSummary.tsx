@@ -42,6 +42,7 @@ export const useRowStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   pressed: { backgroundColor: colors.wash },
-  summary: { flex: 1, gap: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, gap: 1 },
 }))

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
+import { useSizeClass } from '@/components/useSizeClass'
 import { useTakeActions } from '@/features/takes/useTakeActions'
 import type { Take } from '@/types/take'
 import { TakeSummary, useRowStyles } from './TakeSummary'
@@ -12,10 +13,12 @@ type UnplayableTakeRowProps = {
 
 export function UnplayableTakeRow({ take, cause }: UnplayableTakeRowProps) {
   const { t } = useTranslation()
+  const { isNarrow } = useSizeClass()
+  const styles = useRowStyles()
   const { deleteTake, removeMissingTake } = useTakeActions()
   const action = cause === 'fileMissing' ? 'remove' : 'delete'
   return (
-    <View style={useRowStyles().row}>
+    <View style={[styles.row, isNarrow && styles.stacked]}>
       <TakeSummary
         take={take}
         detail={t(`library.list.${cause}`)}

@@ -25,7 +25,6 @@ export function TakeTitle({ name, onPress }: TakeTitleProps) {
         variant="title"
         isCentered
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
         style={styles.name}
       >
         {name}
