@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context'
+import { ThemeProvider } from '@/components/ThemeProvider'
 import { ToastProvider } from '@/components/toast/ToastProvider'
 import { createStores } from '@/features/createStores'
 import { mountStores } from '@/features/mountStores'
@@ -22,7 +23,9 @@ export default function App({ services, safeAreaMetrics }: AppProps) {
         <I18nextProvider i18n={stores.i18n}>
           <StoresContext value={stores}>
             <ToastProvider store={stores.toasts}>
-              <RootNavigator />
+              <ThemeProvider>
+                <RootNavigator />
+              </ThemeProvider>
             </ToastProvider>
           </StoresContext>
         </I18nextProvider>

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native'
+import { createContext, useContext } from 'react'
+import { StyleSheet } from 'react-native'
 
 const lightColors = {
   canvas: '#FFFFFF',
@@ -75,8 +76,10 @@ export const MAX_FONT_SCALE = 2
 export const MAX_FIXED_FONT_SCALE = 1.35
 export const DISABLED_OPACITY = 0.45
 
+export const IsDarkThemeContext = createContext(false)
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark'
+  return useContext(IsDarkThemeContext)
 }
 
 export function useColors(): Colors {
