@@ -152,3 +152,33 @@ test('Acceptance 12: Search', async ({ page, world }) => {
   await page.getByRole('switch', { name: 'Favourites only' }).click()
   await expect(getTakeRows(page)).toHaveText([/^Mill Lane 2/])
 })
+
+test('a whole session asks the network for nothing', async ({
+  page,
+  context,
+  world,
+}) => {
+  const requestedHosts = new Set<string>()
+  const addHost = (url: string) => requestedHosts.add(new URL(url).host)
+  context.on('request', (request) => addHost(request.url()))
+  page.on('websocket', (socket) => addHost(socket.url()))
+
+  await world.launchApp()
+  await enableStreetNaming(page)
+  await recordTake(page)
+  await expect(getButton(page, 'Rename Mill Lane')).toBeVisible()
+  await getButton(page, 'Play').click()
+  await expect(page.getByRole('slider', { name: 'Position' })).toHaveAttribute(
+    'aria-valuenow',
+    '100'
+  )
+  await getButton(page, 'Trim').click()
+  await enterTrimTime(page, 'start', '0.5')
+  await getButton(page, 'Save as new').click()
+  await getButton(page, 'Export').click()
+  await getButton(page, 'Save to Files').click()
+  await expect(page.getByText('Saved to Files')).toBeVisible()
+
+  // The preview's own host stands in for the app bundle and the native modules.
+  expect([...requestedHosts]).toEqual([new URL(world.url).host])
+})

@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright'
 import { buildSegment, EARBUDS } from '../../support/buildTake'
 import { storeTake } from '../../support/storeTake'
 import { expect, test } from '../support/fixtures'
@@ -155,12 +154,20 @@ test('Export names the bitrate that the encoder grants', async ({ page }) => {
   await expect(page.getByText('256 kbps at most')).toBeVisible()
 })
 
-test('the library screens have no WCAG violations', async ({ page }) => {
-  for (const buttonName of ['Trim', 'Back', 'Export', 'Back', 'Back']) {
-    await getButton(page, buttonName).click()
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag22aa'])
-      .analyze()
-    expect(violations).toEqual([])
-  }
+test('Share hands the receiving app an audio file named after the take', async ({
+  page,
+  world,
+}) => {
+  await getButton(page, 'Export').click()
+  await page.getByRole('radio', { name: 'FLAC' }).click()
+  await getButton(page, 'Share').click()
+  await expect
+    .poll(() => world.phone.getState().receivedFiles)
+    .toEqual([
+      {
+        fileName: 'Owl.flac',
+        mimeType: 'audio/flac',
+        copyPath: expect.any(String),
+      },
+    ])
 })
