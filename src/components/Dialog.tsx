@@ -4,7 +4,8 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from './Button'
 import { ButtonRow, halfWidthStyle } from './ButtonRow'
-import { createThemedStyles, radii, spacing } from './theme'
+import { MaxFontScaleContext } from './FontScaleLimit'
+import { createThemedStyles, MAX_FONT_SCALE, radii, spacing } from './theme'
 import { Typography } from './Typography'
 
 type DialogProps = {
@@ -50,48 +51,51 @@ export function Dialog({
       animationType="fade"
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.scrollContent,
-            safeAreaPadding,
-            isTopAligned && styles.topAligned,
-          ]}
-        >
-          <View
-            // If flattened, the card is no ancestor of its content and never gets the escape gesture.
-            collapsable={false}
-            onAccessibilityEscape={onCancel}
-            style={styles.card}
+      {/* A dialog scrolls, so its text scales fully even when a footer opens it. */}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.scrollContent,
+              safeAreaPadding,
+              isTopAligned && styles.topAligned,
+            ]}
           >
-            <Typography role="heading" variant="title">
-              {title}
-            </Typography>
-            {message !== undefined && (
-              <Typography color="muted">{message}</Typography>
-            )}
-            {children}
-            <ButtonRow>
-              <Button
-                label={cancelLabel ?? t('common.cancel')}
-                variant="neutralOutline"
-                isCompact
-                onPress={onCancel}
-                style={halfWidthStyle}
-              />
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'record' : 'brand'}
-                isCompact
-                isBusy={isBusy}
-                onPress={onConfirm}
-                style={halfWidthStyle}
-              />
-            </ButtonRow>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+            <View
+              // If flattened, the card is no ancestor of its content and never gets the escape gesture.
+              collapsable={false}
+              onAccessibilityEscape={onCancel}
+              style={styles.card}
+            >
+              <Typography role="heading" variant="title">
+                {title}
+              </Typography>
+              {message !== undefined && (
+                <Typography color="muted">{message}</Typography>
+              )}
+              {children}
+              <ButtonRow>
+                <Button
+                  label={cancelLabel ?? t('common.cancel')}
+                  variant="neutralOutline"
+                  isCompact
+                  onPress={onCancel}
+                  style={halfWidthStyle}
+                />
+                <Button
+                  label={confirmLabel}
+                  variant={isDestructive ? 'record' : 'brand'}
+                  isCompact
+                  isBusy={isBusy}
+                  onPress={onConfirm}
+                  style={halfWidthStyle}
+                />
+              </ButtonRow>
+            </View>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </MaxFontScaleContext>
     </Modal>
   )
 }

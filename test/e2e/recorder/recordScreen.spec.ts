@@ -169,6 +169,17 @@ test.describe('on a phone like an iPhone', () => {
     ).toBeVisible()
   })
 
+  test('the meter and a notice are both in view on the smallest phone', async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 })
+    await chooseMic(page, 'Back mic')
+    await getModeSwitch(page).click()
+    await getButton(page, /^Choose microphone…/).scrollIntoViewIfNeeded()
+    await expect(getButton(page, 'Use Bottom mic')).toBeInViewport({ ratio: 1 })
+    await expect(getMeter(page, 'Back mic')).toBeInViewport({ ratio: 1 })
+  })
+
   test('one tap resolves a conflict between the mic and the mode', async ({
     page,
   }) => {
