@@ -27,11 +27,16 @@ const BAR_ROLE_PROPS: ViewProps = IS_IOS
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const isBelowRecordBar = state.routes[state.index]?.name === 'Recordings'
   return (
     <View
       {...BAR_ROLE_PROPS}
       collapsable={false}
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        isBelowRecordBar && styles.unruled,
+        { paddingBottom: insets.bottom },
+      ]}
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes
@@ -64,7 +69,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { flexDirection: 'row', backgroundColor: colors.canvas },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.canvas,
+  },
+  unruled: { borderColor: colors.canvas },
   tab: {
     flex: 1,
     alignItems: 'center',

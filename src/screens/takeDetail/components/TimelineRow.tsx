@@ -25,8 +25,7 @@ function SegmentText({ take, segment }: { take: Take; segment: InputSegment }) {
     sourceChannels === 1 &&
       take.channels === 2 &&
       t('library.detail.monoSource'),
-    gapMs > 0 && t('library.detail.gap', { seconds: gapMs / 1000 }),
-    verdict.status === 'confirmed' && t('common.verdicts.confirmed')
+    gapMs > 0 && t('library.detail.gap', { seconds: gapMs / 1000 })
   )
   return (
     <>
@@ -34,6 +33,11 @@ function SegmentText({ take, segment }: { take: Take; segment: InputSegment }) {
       {sourceFacts !== '' && (
         <Typography variant="caption" color="muted">
           {sourceFacts}
+        </Typography>
+      )}
+      {verdict.status === 'confirmed' && (
+        <Typography variant="caption" color="brand">
+          {t('common.verdicts.confirmed')}
         </Typography>
       )}
       {verdict.status === 'mayApply' && (
