@@ -25,7 +25,8 @@ std::string_view consumeBytes(std::string_view& input, size_t byteCount) {
 template <typename Scalar>
 Scalar decodeScalar(std::string_view& input) {
   Scalar scalar{};
-  std::memcpy(&scalar, consumeBytes(input, sizeof scalar).data(), sizeof scalar);
+  const std::string_view bytes = consumeBytes(input, sizeof scalar);
+  std::memcpy(&scalar, bytes.data(), bytes.size());
   return scalar;
 }
 
