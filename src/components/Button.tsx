@@ -47,7 +47,7 @@ const APPEARANCES = {
   neutralOutline: { content: 'ink', border: 'line', pressed: 'wash' },
 } satisfies Record<string, Appearance>
 
-export type ButtonVariant = keyof typeof APPEARANCES
+type ButtonVariant = keyof typeof APPEARANCES
 
 type ButtonProps = {
   label: string

@@ -1,16 +1,13 @@
-import { existsSync } from 'node:fs'
-import { mkdir, readdir, rm, stat } from 'node:fs/promises'
+import { existsSync, statSync } from 'node:fs'
+import { mkdir, readdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { DirectoryEntry } from '@/services/FileStore'
 import type { DirectoryOperations } from '../../common/SystemCalls'
 import type { Sandbox } from './Sandbox'
 
 /** Null for an entry that was removed after the directory was read. */
-async function readEntry(
-  directory: string,
-  name: string
-): Promise<DirectoryEntry | null> {
-  const stats = await stat(join(directory, name)).catch(() => null)
+function readEntry(directory: string, name: string): DirectoryEntry | null {
+  const stats = statSync(join(directory, name), { throwIfNoEntry: false })
   if (!stats) return null
   return {
     name,
@@ -29,12 +26,10 @@ export function createDirectoryOperations(
     async listDirectory(path) {
       if (!existsSync(sandbox.checkPath(path))) return []
       const names = await readdir(path)
-      const entries = await Promise.all(
-        names
-          .filter((name) => join(path, name) !== sandbox.systemDirectory)
-          .map((name) => readEntry(path, name))
-      )
-      return entries.filter((entry) => entry !== null)
+      return names
+        .filter((name) => join(path, name) !== sandbox.systemDirectory)
+        .map((name) => readEntry(path, name))
+        .filter((entry) => entry !== null)
     },
 
     async createDirectory(path) {
