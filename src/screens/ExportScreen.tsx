@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FormatFields } from '@/components/FormatFields'
@@ -13,7 +13,7 @@ import {
   getInitialExportOptions,
 } from '@/features/export/exportFormat'
 import { useExport } from '@/features/export/useExport'
-import { useResolvedFormat } from '@/features/export/useResolvedFormat'
+import { useResolvedFormat } from '@/features/formats/useResolvedFormat'
 import { useSettings } from '@/features/settings/useSettings'
 import { useTake } from '@/features/takes/useTakes'
 import { formatAudioFormat } from '@/i18n/formatAudioFormat'
@@ -31,10 +31,7 @@ function ExportForm({ take }: { take: Take }) {
   const [options, setOptions] = useState(() =>
     getInitialExportOptions(take, settings)
   )
-  const requestedFormat = useMemo(
-    () => createExportFormat(take, options),
-    [take, options]
-  )
+  const requestedFormat = createExportFormat(take, options)
   const format = useResolvedFormat(requestedFormat)
 
   return (

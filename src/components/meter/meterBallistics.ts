@@ -3,7 +3,7 @@ import { convertAmplitudeToDb } from './meterScale'
 
 /** The audio that one "levels" event covers. */
 export const LEVEL_INTERVAL_MS = 50
-export const CLIP_THRESHOLD_DB = -0.1
+const CLIP_THRESHOLD_DB = -0.1
 
 const PEAK_FALL_DB_PER_INTERVAL = (20 / 1700) * LEVEL_INTERVAL_MS
 const HOLD_DURATION_MS = 2000

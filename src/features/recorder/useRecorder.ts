@@ -1,5 +1,6 @@
 import { useStore } from 'zustand'
 import type { AudioFormat } from '@/types/audioFormat'
+import { useResolvedFormat } from '../formats/useResolvedFormat'
 import { findEffectiveInput } from '../inputs/inputDevices'
 import { getRequestedFormat } from '../inputs/inputPlans'
 import { useInputList, useTakeInput } from '../inputs/useInputs'
@@ -30,18 +31,17 @@ export function useElapsedMs(): number {
   )
 }
 
-/** The format that is or would be written. With no input open, only the request is known. */
+/** The format that is or would be written. With no input open, its rate is the requested one. */
 export function useCurrentFormat(): AudioFormat {
   const takeFormat = useRecorder(({ take }) => take?.format)
   const { input } = useTakeInput()
   const { inputs } = useInputList()
   const { settings } = useSettings()
-  return (
-    takeFormat ??
-    input?.format ??
+  const defaultFormat = useResolvedFormat(
     getRequestedFormat(
       settings,
       findEffectiveInput(inputs, settings.selectedInputId)
     )
   )
+  return takeFormat ?? input?.format ?? defaultFormat
 }

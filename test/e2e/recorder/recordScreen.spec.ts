@@ -192,3 +192,13 @@ test.describe('on a phone like an iPhone', () => {
     ).toBeVisible()
   })
 })
+
+test('the record bar shows the AAC bitrate that the encoder grants', async ({
+  page,
+}) => {
+  await chooseFormat(page, 'AAC', '320 kbps')
+
+  await expect(getButton(page, /^Choose format…/)).toContainText(
+    'AAC 256 kbps mono'
+  )
+})

@@ -4,6 +4,7 @@ import { Section } from '@/components/Section'
 import { Typography } from '@/components/Typography'
 import { createAudioFormat } from '@/features/formats/createAudioFormat'
 import { estimateBytesPerSecond } from '@/features/formats/estimateBytesPerSecond'
+import { useResolvedFormat } from '@/features/formats/useResolvedFormat'
 import { getDefaultFormatOptions } from '@/features/settings/getDefaultFormatOptions'
 import { useSettings } from '@/features/settings/useSettings'
 import { formatByteCount } from '@/i18n/formatByteCount'
@@ -20,7 +21,9 @@ export function DefaultFormatSection({
   const { t } = useTranslation()
   const { settings, updateSettings } = useSettings()
   const options = getDefaultFormatOptions(settings)
-  const format = createAudioFormat(options, settings.preferStereo ? 2 : 1)
+  const format = useResolvedFormat(
+    createAudioFormat(options, settings.preferStereo ? 2 : 1)
+  )
 
   function handleChange(changed: FormatOptions) {
     void updateSettings({
